@@ -35,12 +35,24 @@ export const STARTER_CATEGORIES = {
   walking: {type: 'light', colour: CATEGORY_COLOURS.green, icon: 'footprints'},
   deskWork: {type: 'light', colour: CATEGORY_COLOURS.blue, icon: 'laptop'},
   rest: {type: 'rest', colour: CATEGORY_COLOURS.purple, icon: 'armchair'},
-  gardening: {type: 'demanding', colour: CATEGORY_COLOURS.orange, icon: 'sprout'},
+  gardening: {
+    type: 'demanding',
+    colour: CATEGORY_COLOURS.orange,
+    icon: 'sprout',
+  },
   cooking: {type: 'light', colour: CATEGORY_COLOURS.gold, icon: 'cooking-pot'},
   housework: {type: 'moderate', colour: CATEGORY_COLOURS.pink, icon: 'house'},
-  shopping: {type: 'moderate', colour: CATEGORY_COLOURS.red, icon: 'shopping-bag'},
+  shopping: {
+    type: 'moderate',
+    colour: CATEGORY_COLOURS.red,
+    icon: 'shopping-bag',
+  },
   socialising: {type: 'light', colour: CATEGORY_COLOURS.slate, icon: 'users'},
-  gentleExercise: {type: 'light', colour: CATEGORY_COLOURS.teal, icon: 'person-standing'},
+  gentleExercise: {
+    type: 'light',
+    colour: CATEGORY_COLOURS.teal,
+    icon: 'person-standing',
+  },
   relaxation: {type: 'rest', colour: CATEGORY_COLOURS.indigo, icon: 'wind'},
 } as const satisfies Record<string, StarterCategory>;
 

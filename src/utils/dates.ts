@@ -25,7 +25,10 @@ export function getLocalDate(timestamp: string, utcOffsetMin: number): string {
     .slice(0, DATE_FORMAT.length);
 }
 
-export function getLocalMinuteOfDay(timestamp: string, utcOffsetMin: number): number {
+export function getLocalMinuteOfDay(
+  timestamp: string,
+  utcOffsetMin: number,
+): number {
   const wallClock = shiftToWallClock(timestamp, utcOffsetMin);
   return wallClock.getUTCHours() * MINUTES_PER_HOUR + wallClock.getUTCMinutes();
 }
@@ -65,7 +68,8 @@ export function listDates(endDate: string, dayCount: number): string[] {
 
 /** Returns Monday to Sunday of the week that contains `date`. */
 export function listWeekDates(date: string): string[] {
-  const daysUntilSunday = (DAYS_PER_WEEK - dayjs.utc(date).day()) % DAYS_PER_WEEK;
+  const daysUntilSunday =
+    (DAYS_PER_WEEK - dayjs.utc(date).day()) % DAYS_PER_WEEK;
   return listDates(addDays(date, daysUntilSunday), DAYS_PER_WEEK);
 }
 
@@ -76,7 +80,10 @@ export function parseTime(time: string): number {
 
 /** Converts a minute of the day to `HH:mm`. */
 export function serializeTime(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR]
+  return [
+    Math.floor(minuteOfDay / MINUTES_PER_HOUR),
+    minuteOfDay % MINUTES_PER_HOUR,
+  ]
     .map(part => String(part).padStart(2, '0'))
     .join(':');
 }
