@@ -1,3 +1,57 @@
+// Packages that publish only ES modules, Flow or JSX.
+const UNCOMPILED_PACKAGES = [
+  '@notifee',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@sayem314',
+  'd3-[^/]+',
+  'fast-check',
+  'get-port',
+  'immer',
+  'lucide-react-native',
+  'nativewind',
+  'pure-rand',
+  'react-native[^/]*',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testEnvironment: '<rootDir>/test/jest/environment.js',
+  transform: {'\\.(js|mjs|ts|tsx)$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+  clearMocks: true,
+};
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/native/'],
+      setupFilesAfterEnv: ['<rootDir>/test/jest/setupClock.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native'],
+      },
+      testMatch: ['**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/jest/setupClock.ts',
+        '<rootDir>/test/jest/setupNative.ts',
+      ],
+    },
+  ],
 };

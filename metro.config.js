@@ -1,11 +1,14 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines EVENDAY_API_URL, so a cached transform holds for one value.
+  cacheVersion: `apiUrl=${process.env.EVENDAY_API_URL}`,
+  resolver: {blockList: /[/\\]\.venv[/\\]/},
+});
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  // NativeWind's default is 14; the type scale assumes that 1 rem is 16 points.
+  inlineRem: 16,
+});
