@@ -1,0 +1,132 @@
+/**
+ * Ridge regression of pain level on one exposure column per category, a
+ * time-of-day slope, an intercept and an offset per day.
+ */
+import groupBy from 'lodash/groupBy';
+import meanBy from 'lodash/meanBy';
+import range from 'lodash/range';
+import sortedIndex from 'lodash/sortedIndex';
+import sumBy from 'lodash/sumBy';
+import {inverse, Matrix} from 'ml-matrix';
+
+import {MS_PER_HOUR} from '../../utils/dates';
+import type {
+  ActivityObservation,
+  Observations,
+  PainObservation,
+} from './observations';
+
+const COEFFICIENT_PENALTY = 0.5;
+const DAY_OFFSET_PENALTY = 1.25;
+const DECAY_TIME_CONSTANT_MS = 4 * MS_PER_HOUR;
+/** After 6 time constants, 0.25% of an exposure remains. */
+const DECAY_CUTOFF_MS = 6 * DECAY_TIME_CONSTANT_MS;
+
+/** Rises from 0 to 1 over the activity, then decays exponentially. */
+function getExposure(
+  {startMs, endMs}: ActivityObservation,
+  timeMs: number,
+): number {
+  return timeMs < endMs
+    ? (timeMs - startMs) / (endMs - startMs)
+    : Math.exp((endMs - timeMs) / DECAY_TIME_CONSTANT_MS);
+}
+
+/** An activity of mean duration peaks at 1. `painTimes` must be ascending. */
+function buildExposureColumn(
+  activities: readonly ActivityObservation[],
+  painTimes: readonly number[],
+): number[] {
+  const meanDurationMin = meanBy(activities, 'durationMin');
+  const column = painTimes.map(() => 0);
+  for (const activity of activities) {
+    const weight = activity.durationMin / meanDurationMin;
+    const firstRow = sortedIndex(painTimes, activity.startMs);
+    const endRow = sortedIndex(painTimes, activity.endMs + DECAY_CUTOFF_MS);
+    for (let row = firstRow; row < endRow; row++) {
+      column[row] += weight * getExposure(activity, painTimes[row]);
+    }
+  }
+  return column;
+}
+
+/** In units of 12 hours, 0 at noon. */
+function getTimeOfDay(pain: PainObservation): number {
+  return 2 * (pain.localDay % 1) - 1;
+}
+
+/**
+ * Quasi-demeaning: subtracting this fraction of each day's mean gives the same
+ * coefficients as one penalised column per day, with 28 fewer columns.
+ */
+function removeDayOffsets(
+  column: readonly number[],
+  rowsByDay: readonly number[][],
+): number[] {
+  return rowsByDay.flatMap(rows => {
+    const fraction =
+      1 - Math.sqrt(DAY_OFFSET_PENALTY / (rows.length + DAY_OFFSET_PENALTY));
+    const offset = (fraction * sumBy(rows, row => column[row])) / rows.length;
+    return rows.map(row => column[row] - offset);
+  });
+}
+
+/** Returns each coefficient divided by its standard error. */
+function fitRidgeRegression(
+  columns: number[][],
+  penalties: number[],
+  response: number[],
+): number[] {
+  const transposedDesign = new Matrix(columns);
+  const design = transposedDesign.transpose();
+  const responseVector = Matrix.columnVector(response);
+  const covariance = inverse(
+    transposedDesign.mmul(design).add(Matrix.diag(penalties)),
+  );
+  const coefficients = covariance.mmul(transposedDesign.mmul(responseVector));
+  const residuals = design.mmul(coefficients).sub(responseVector);
+  const parameterCount = sumBy(
+    range(columns.length),
+    index => 1 - penalties[index] * covariance.get(index, index),
+  );
+  const variance =
+    residuals.dot(residuals) / Math.max(1, response.length - parameterCount);
+  return coefficients
+    .getColumn(0)
+    .map(
+      (coefficient, index) =>
+        coefficient / Math.sqrt(variance * covariance.get(index, index)),
+    );
+}
+
+/** Returns the t-statistic of each category's exposure. Needs at least one pain entry. */
+export function computeTStatistics({
+  activities,
+  pains,
+}: Observations): Record<string, number> {
+  const activitiesByCategoryId = groupBy(activities, 'categoryId');
+  const categoryIds = Object.keys(activitiesByCategoryId).sort();
+  const painTimes = pains.map(pain => pain.timeMs);
+  const rowsByDay = Object.values(
+    groupBy(range(pains.length), row => Math.floor(pains[row].localDay)),
+  );
+
+  const penalisedColumns = [
+    ...categoryIds.map(categoryId =>
+      buildExposureColumn(activitiesByCategoryId[categoryId], painTimes),
+    ),
+    pains.map(getTimeOfDay),
+  ];
+  const interceptColumn = pains.map(() => 1);
+  const levels = pains.map(pain => pain.level);
+  const tStatistics = fitRidgeRegression(
+    [...penalisedColumns, interceptColumn].map(column =>
+      removeDayOffsets(column, rowsByDay),
+    ),
+    [...penalisedColumns.map(() => COEFFICIENT_PENALTY), 0],
+    removeDayOffsets(levels, rowsByDay),
+  );
+  return Object.fromEntries(
+    categoryIds.map((categoryId, index) => [categoryId, tStatistics[index]]),
+  );
+}

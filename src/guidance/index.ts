@@ -1,0 +1,43 @@
+export {
+  type BaselineProgress,
+  getBaselineMean,
+  getBaselineProgress,
+  getMissingEntries,
+  isBelowActivityFloor,
+  listBaselineDates,
+  type MissingEntries,
+} from './baseline';
+export {
+  type DaySummary,
+  type DiaryDay,
+  listCalendarDays,
+  listLoggedDays,
+  summarizeDays,
+} from './days';
+export {
+  type Effect,
+  EFFECT_HISTORY_DAY_COUNT,
+  type EffectClassification,
+  type EffectEvidence,
+  isConclusive,
+  MIN_SAMPLE_COUNT,
+} from './effects/effect';
+export {estimateEffects} from './effects/estimateEffects';
+export {getInsights, type Insights, rankEffects} from './effects/insights';
+export {
+  getExpectedLevel,
+  getMorningPainMean,
+  type PainPoint,
+  predictPain,
+} from './expectedPain';
+export {getGoalMinutes} from './goals';
+export {detectPainRise} from './painRise';
+export type {GeneratedBlock} from './plan/block';
+export {
+  addBlock,
+  applyFlareDay,
+  type BlockChange,
+  changeBlock,
+} from './plan/editing';
+export {generatePlanBlocks} from './plan/generatePlanBlocks';
+export {sumActiveMinutes} from './records';
