@@ -1,0 +1,38 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {GradientBackdrop} from './GradientBackdrop';
+
+const SCREEN_MARGIN = 12;
+
+/** Bottom padding that keeps content clear of the tab bar or the home indicator. */
+export function useBottomPadding(): number {
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const insets = useSafeAreaInsets();
+  return (tabBarHeight ?? insets.bottom) + SCREEN_MARGIN;
+}
+
+/** Gradient, top safe area and keyboard avoidance. Use it directly around a virtualised list. */
+export function ScreenFrame({children}: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1">
+      <GradientBackdrop />
+      {/* An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View
+          className="w-full max-w-[600px] flex-1 self-center"
+          style={{
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          }}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  action,
+}: ScreenHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row flex-wrap items-center gap-y-2 pb-0.5 pt-3">
+      {onBack && (
+        <IconButton
+          label={t('actions.back')}
+          icon={ChevronLeft}
+          background="surface"
+          onPress={onBack}
+        />
+      )}
+      <View className="min-w-28 flex-1 px-3">
+        <AppText
+          variant={onBack ? 'headline' : 'title'}
+          role="heading"
+          isScaleCapped>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary">{subtitle}</AppText>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
