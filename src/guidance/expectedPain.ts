@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
 import inRange from 'lodash/inRange';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import {MAX_PAIN_LEVEL, MIN_PAIN_LEVEL} from '../constants/limits';
-import type {Diary, PlanBlock} from '../types/records';
+import type {Diary, PainEntry, PlanBlock} from '../types/records';
 import {
   DAYS_PER_WEEK,
   getLocalMinuteOfDay,
@@ -14,11 +15,12 @@ import {
   parseTime,
 } from '../utils/dates';
 import {listLoggedDays} from './days';
-import {type Effect, isConclusive} from './effects/effect';
-import {getMean} from './statistics';
+import type {Effect} from './effects/effect';
+import {getMean, reachesThreshold} from './statistics';
 
 const MORNING_START_MINUTE = 4 * MINUTES_PER_HOUR;
 const MORNING_END_MINUTE = 12 * MINUTES_PER_HOUR;
+const FLARE_PAIN_DIFFERENCE = 3;
 
 export interface PainPoint {
   minuteOfDay: number;
@@ -57,14 +59,18 @@ function listSlopes(
   blocks: readonly CurveBlock[],
   effects: readonly Effect[],
 ): Slope[] {
-  const conclusiveEffects = effects.filter(isConclusive);
+  const appliedEffects = effects.filter(
+    ({classification}) =>
+      classification !== 'insufficientData' &&
+      classification !== 'inconclusive',
+  );
   return blocks
     .filter(block => block.status !== 'skipped')
     .map(({categoryId, start, durationMin}) => ({
       startMinute: parseTime(start),
       endMinute: parseTime(start) + durationMin,
       effectPerHour:
-        conclusiveEffects.find(effect => effect.categoryId === categoryId)
+        appliedEffects.find(effect => effect.categoryId === categoryId)
           ?.effectPerHour ?? 0,
     }));
 }
@@ -128,4 +134,27 @@ export function getExpectedLevel(
     (minuteOfDay - previous.minuteOfDay) /
     (next.minuteOfDay - previous.minuteOfDay);
   return previous.level + fraction * (next.level - previous.level);
+}
+
+/** Returns the first point at the highest level. */
+export function getCurvePeak(curve: readonly PainPoint[]): PainPoint {
+  return curve.reduce((peak, point) =>
+    point.level > peak.level ? point : peak,
+  );
+}
+
+/** Whether the latest of a day's `painEntries` is 3 or more above `curve` at its time. */
+export function isPainAboveCurve(
+  curve: readonly PainPoint[],
+  painEntries: readonly PainEntry[],
+): boolean {
+  const latest = maxBy(painEntries, entry => Date.parse(entry.at));
+  if (!latest) {
+    return false;
+  }
+  const minuteOfDay = getLocalMinuteOfDay(latest.at, latest.utcOffsetMin);
+  return reachesThreshold(
+    latest.level - getExpectedLevel(curve, minuteOfDay),
+    FLARE_PAIN_DIFFERENCE,
+  );
 }

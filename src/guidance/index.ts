@@ -25,14 +25,17 @@ export {
 export {estimateEffects} from './effects/estimateEffects';
 export {getInsights, type Insights, rankEffects} from './effects/insights';
 export {
+  getCurvePeak,
   getExpectedLevel,
   getMorningPainMean,
+  isPainAboveCurve,
   type PainPoint,
   predictPain,
 } from './expectedPain';
 export {getGoalMinutes} from './goals';
 export {detectPainRise} from './painRise';
-export type {GeneratedBlock} from './plan/block';
+export {type GeneratedBlock, getEndMinute} from './plan/block';
+export {findOverlappingBlock, getCompletionStart} from './plan/completion';
 export {
   addBlock,
   applyFlareDay,

@@ -1,4 +1,5 @@
 import type {BlockReason, Category, PlanBlock} from '../../types/records';
+import {parseTime} from '../../utils/dates';
 
 export const GRID_MINUTES = 5;
 export const MIN_BLOCK_MINUTES = 5;
@@ -19,4 +20,8 @@ export function roundUpToGrid(minutes: number): number {
 
 export function isModerateOrDemanding({type}: Category): boolean {
   return type === 'moderate' || type === 'demanding';
+}
+
+export function getEndMinute(block: GeneratedBlock): number {
+  return parseTime(block.start) + block.durationMin;
 }

@@ -5,16 +5,13 @@ import type {Category, PlanBlock} from '../../types/records';
 import {MINUTES_PER_DAY, parseTime, serializeTime} from '../../utils/dates';
 import {
   createReason,
+  getEndMinute,
   isModerateOrDemanding,
   MIN_BLOCK_MINUTES,
   roundUpToGrid,
 } from './block';
 
 export type BlockChange = Partial<Pick<PlanBlock, 'start' | 'durationMin'>>;
-
-function getEndMinute(block: PlanBlock): number {
-  return parseTime(block.start) + block.durationMin;
-}
 
 function moveAfter(block: PlanBlock, earlier: PlanBlock): PlanBlock {
   return {...block, start: serializeTime(roundUpToGrid(getEndMinute(earlier)))};
