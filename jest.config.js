@@ -18,10 +18,11 @@ const UNCOMPILED_PACKAGES = [
   'uuid',
 ];
 
+const SOURCE_PATTERN = '\\.(js|mjs|ts|tsx)$';
+
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testEnvironment: '<rootDir>/test/jest/environment.js',
-  transform: {'\\.(js|mjs|ts|tsx)$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
   ],
@@ -34,6 +35,13 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'logic',
+      // NativeWind's Babel preset is left out because it imports React Native.
+      transform: {
+        [SOURCE_PATTERN]: [
+          'babel-jest',
+          {configFile: false, presets: ['module:@react-native/babel-preset']},
+        ],
+      },
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/native/'],
       setupFilesAfterEnv: ['<rootDir>/test/jest/setupClock.ts'],
@@ -42,6 +50,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      transform: {[SOURCE_PATTERN]: 'babel-jest'},
       resolver: 'react-native-reanimated/jest/resolver',
       testEnvironmentOptions: {
         customExportConditions: ['require', 'react-native'],

@@ -1,0 +1,100 @@
+/** Creates and fills accounts through the public API, for the demo and for tests. */
+import axios, {type AxiosInstance} from 'axios';
+import chunk from 'lodash/chunk';
+import mergeWith from 'lodash/mergeWith';
+
+import type {components} from '../../src/api/schema';
+import type {SessionTokens} from '../../src/types/adapters';
+import type {Backend} from './configuration';
+import {readMailedCode} from './mailbox';
+
+type Schemas = components['schemas'];
+type RecordSet = Schemas['RecordSet'];
+
+export type SeedRecords = {
+  [Collection in keyof RecordSet]?: Readonly<RecordSet[Collection]>;
+};
+
+export interface Account {
+  user: Schemas['User'];
+  tokens: SessionTokens;
+  /** Sends requests with the access token of `tokens`. */
+  http: AxiosInstance;
+}
+
+const MAX_PUSH_SIZE = 500;
+
+/** Categories come first: the server refuses a record whose category it lacks. */
+const COLLECTIONS = [
+  'categories',
+  'goals',
+  'activityEntries',
+  'painEntries',
+  'plans',
+  'reminders',
+] as const;
+
+/** Starts a new session. The first sign-in of `email` creates its account. */
+export async function signInWithCode(
+  backend: Backend,
+  email: string,
+): Promise<Account> {
+  const http = axios.create({baseURL: backend.apiUrl, proxy: false});
+  await http.post('/auth/code/request', {email});
+  const code = await readMailedCode(backend, email);
+  const {data} = await http.post<Schemas['SignInResponse']>(
+    '/auth/code/verify',
+    {email, code},
+  );
+  const {user, ...tokens} = data;
+  http.defaults.headers.common.Authorization = `Bearer ${tokens.accessToken}`;
+  return {user, tokens, http};
+}
+
+export async function updateAccount(
+  account: Account,
+  changes: Schemas['AccountUpdate'],
+): Promise<Account> {
+  const {data: user} = await account.http.patch<Schemas['User']>(
+    '/account',
+    changes,
+  );
+  return {...account, user};
+}
+
+export async function pushRecords(
+  {http}: Account,
+  records: SeedRecords,
+): Promise<void> {
+  for (const collection of COLLECTIONS) {
+    for (const batch of chunk<unknown>(records[collection], MAX_PUSH_SIZE)) {
+      const {data} = await http.post<Schemas['PushResponse']>('/sync', {
+        [collection]: batch,
+      });
+      const refusal = data.results.find(({status}) => status === 'refused');
+      if (refusal !== undefined) {
+        throw new Error(
+          `POST /sync refused a record: ${JSON.stringify(refusal)}`,
+        );
+      }
+    }
+  }
+}
+
+/** Returns every stored record of the account, tombstones included. */
+export async function pullRecords(
+  account: Account,
+  since = 0,
+): Promise<RecordSet> {
+  const {data} = await account.http.get<Schemas['PullResponse']>('/sync', {
+    params: {since},
+  });
+  const {hasMore, nextSince, ...records} = data;
+  return hasMore
+    ? mergeWith(
+        records,
+        await pullRecords(account, nextSince),
+        (earlier, later) => [...earlier, ...later],
+      )
+    : records;
+}
