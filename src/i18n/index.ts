@@ -5,6 +5,7 @@ import categories from './locales/en/categories.json';
 import common from './locales/en/common.json';
 import diary from './locales/en/diary.json';
 import eligibility from './locales/en/eligibility.json';
+import errors from './locales/en/errors.json';
 import exercises from './locales/en/exercises.json';
 import goals from './locales/en/goals.json';
 import logging from './locales/en/logging.json';
@@ -19,6 +20,7 @@ const englishResources = {
   common,
   diary,
   eligibility,
+  errors,
   exercises,
   goals,
   logging,

@@ -88,6 +88,7 @@ export function Sheet({
           />
           <View
             onAccessibilityEscape={requestDismissal}
+            pointerEvents={control.isOpen ? 'auto' : 'none'}
             className="w-full max-w-[600px] shrink self-center rounded-t-sheet"
             style={{
               backgroundColor: colors.surface,
