@@ -1,70 +1,38 @@
-interface SyncedRecord {
-  id: string;
-  updatedAt: string;
-  deleted: boolean;
-}
+import type {components} from '../api/schema';
 
-export interface Goal extends SyncedRecord {
-  text: string;
-  categoryId: string | null;
-  targetMinutesPerDay: number | null;
-  order: number;
-}
+type Schemas = components['schemas'];
 
-export type CategoryType = 'rest' | 'light' | 'moderate' | 'demanding';
+export type User = Schemas['User'];
+export type Goal = Schemas['Goal'];
+export type Category = Schemas['Category'];
+export type CategoryType = Category['type'];
+export type ActivityEntry = Schemas['ActivityEntry'];
+export type PainEntry = Schemas['PainEntry'];
+export type BlockReason = Schemas['BlockReason'];
+export type PlanBlock = Schemas['PlanBlock'];
+export type Plan = Schemas['Plan'];
+export type Reminder = Schemas['Reminder'];
 
-export interface Category extends SyncedRecord {
-  name: string;
-  type: CategoryType;
-  colour: string;
-  icon: string;
-  archived: boolean;
-}
+export type CollectionName = keyof Schemas['RecordSet'];
 
-export interface ActivityEntry extends SyncedRecord {
-  categoryId: string;
-  start: string;
-  utcOffsetMin: number;
-  durationMin: number;
-  effort: number;
-  note: string | null;
-  source: 'manual' | 'plan' | 'exercise';
-  exerciseId: string | null;
-}
+export type RecordByCollection = {
+  [Name in CollectionName]: Schemas['RecordSet'][Name][number];
+};
 
-export interface PainEntry extends SyncedRecord {
-  at: string;
-  utcOffsetMin: number;
-  level: number;
-  note: string | null;
-}
+export type SyncedRecord = RecordByCollection[CollectionName];
 
-export interface BlockReason {
-  kind: 'trimmed' | 'goal' | 'floor' | 'split' | 'recovery' | 'flare' | 'added';
-  minutes: number | null;
-  categoryId: string | null;
-}
+export type RecordSet = {
+  [Name in CollectionName]: readonly RecordByCollection[Name][];
+};
 
-export interface PlanBlock {
-  id: string;
-  categoryId: string;
-  start: string;
-  durationMin: number;
-  status: 'planned' | 'done' | 'skipped';
-  reason: BlockReason | null;
-}
+/** A record before it is saved. The store sets `updatedAt`; `deleted` defaults to false. */
+export type RecordDraft<Item> = Omit<Item, 'updatedAt' | 'deleted'> & {
+  deleted?: boolean;
+};
 
-export interface Plan extends SyncedRecord {
-  date: string;
-  status: 'draft' | 'active' | 'closed';
-  blocks: PlanBlock[];
-}
-
-export interface Reminder extends SyncedRecord {
-  time: string;
-  enabled: boolean;
-  pushToken: string | null;
-}
+export type RecordDrafts = {
+  [Name in CollectionName]?: readonly RecordDraft<RecordByCollection[Name]>[];
+};
 
 export interface Diary {
   categories: readonly Category[];
