@@ -1,0 +1,64 @@
+import * as authService from '../../api/auth/authService';
+import {writeObjects} from '../persistence/jsonStorage';
+import {createInitialValues} from '../persistence/readSnapshot';
+import type {AppThunk} from '../types';
+import {
+  accountChanged,
+  createStoredAccount,
+  sessionChanged,
+} from './accountSlice';
+import {updateStoredAccount} from './profileThunks';
+import {selectUser} from './selectors';
+import {wipeLocalData} from './signOutThunks';
+
+function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+/** Keeps the store if it belongs to `user`, and otherwise replaces it with an empty one. */
+function startSession({
+  user,
+  ...tokens
+}: authService.SignInResponse): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {adapters, session, storageMutex}) => {
+    if (selectUser(getState())?.id === user.id) {
+      await dispatch(updateStoredAccount(() => ({user})));
+      await session.storeTokens(tokens);
+    } else {
+      await dispatch(wipeLocalData());
+      await storageMutex.runExclusive(async () => {
+        const account = createStoredAccount(user);
+        // Tokens first: launch discards tokens that have no account.
+        await session.storeTokens(tokens);
+        await writeObjects(adapters.storage, createInitialValues(account));
+        dispatch(accountChanged(account));
+      });
+    }
+    dispatch(sessionChanged(true));
+  };
+}
+
+export function requestCode(email: string): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {http}) =>
+    authService.requestCode(http, {email: normalizeEmail(email)});
+}
+
+export function verifyCode(
+  email: string,
+  code: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {http}) => {
+    const body = {email: normalizeEmail(email), code: code.replace(/\s/g, '')};
+    await dispatch(startSession(await authService.verifyCode(http, body)));
+  };
+}
+
+export function signInWithPassword(
+  email: string,
+  password: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {http}) => {
+    const body = {email: normalizeEmail(email), password};
+    await dispatch(startSession(await authService.verifyPassword(http, body)));
+  };
+}
