@@ -1,7 +1,6 @@
 import {BASELINE_DAY_COUNT} from '../constants/limits';
-import type {Category, Diary, PlanBlock} from '../types/records';
+import type {Diary} from '../types/records';
 import {type DiaryDay, findLoggedDay, listLoggedDays} from './days';
-import {sumActiveMinutes} from './records';
 import {getMean, reachesThreshold} from './statistics';
 
 const ACTIVITY_FLOOR_RATIO = 0.9;
@@ -55,14 +54,12 @@ export function getActivityFloor(baselineMean: number): number {
     : wholeMinutes + 1;
 }
 
-/** Counts planned and done blocks, not skipped ones. */
-export function isBelowActivityFloor(
-  blocks: readonly Omit<PlanBlock, 'id'>[],
-  categories: readonly Category[],
-  baselineMean: number,
-): boolean {
-  const keptBlocks = blocks.filter(block => block.status !== 'skipped');
+/** True from the last baseline day until the first logged day after it, inclusive. */
+export function isFirstDayAfterBaseline(diary: Diary, date: string): boolean {
+  const lastDate: string | undefined =
+    listBaselineDates(diary)[BASELINE_DAY_COUNT - 1];
   return (
-    sumActiveMinutes(keptBlocks, categories) < getActivityFloor(baselineMean)
+    lastDate !== undefined &&
+    !listLoggedDays(diary).some(day => day.date > lastDate && day.date < date)
   );
 }

@@ -15,7 +15,7 @@ import {
   parseTime,
 } from '../utils/dates';
 import {listLoggedDays} from './days';
-import type {Effect} from './effects/effect';
+import {type Effect, isConclusive} from './effects/effect';
 import {getMean, reachesThreshold} from './statistics';
 
 const MORNING_START_MINUTE = 4 * MINUTES_PER_HOUR;
@@ -55,24 +55,26 @@ export function getMorningPainMean(
   return getMean(samples.map(entry => entry.level));
 }
 
+/** Returns null when the effect is missing, has too few samples or is inconclusive. */
+function findKnownEffect(
+  effects: readonly Effect[],
+  categoryId: string,
+): number | null {
+  const effect = effects.find(candidate => candidate.categoryId === categoryId);
+  const isKnown =
+    effect && (isConclusive(effect) || effect.classification === 'neutral');
+  return isKnown ? effect.effectPerHour : null;
+}
+
 function listSlopes(
   blocks: readonly CurveBlock[],
   effects: readonly Effect[],
 ): Slope[] {
-  const appliedEffects = effects.filter(
-    ({classification}) =>
-      classification !== 'insufficientData' &&
-      classification !== 'inconclusive',
-  );
-  return blocks
-    .filter(block => block.status !== 'skipped')
-    .map(({categoryId, start, durationMin}) => ({
-      startMinute: parseTime(start),
-      endMinute: parseTime(start) + durationMin,
-      effectPerHour:
-        appliedEffects.find(effect => effect.categoryId === categoryId)
-          ?.effectPerHour ?? 0,
-    }));
+  return omitSkipped(blocks).map(({categoryId, start, durationMin}) => ({
+    startMinute: parseTime(start),
+    endMinute: parseTime(start) + durationMin,
+    effectPerHour: findKnownEffect(effects, categoryId) ?? 0,
+  }));
 }
 
 function clampLevel(level: number): number {
@@ -157,4 +159,18 @@ export function isPainAboveCurve(
     latest.level - getExpectedLevel(curve, minuteOfDay),
     FLARE_PAIN_DIFFERENCE,
   );
+}
+
+/** Explains a curve that `blocks` do not move. */
+export function getFlatCurveReason(
+  blocks: readonly CurveBlock[],
+  effects: readonly Effect[],
+): 'emptyPlan' | 'insufficientData' | 'neutral' {
+  const knownEffects = omitSkipped(blocks).map(block =>
+    findKnownEffect(effects, block.categoryId),
+  );
+  if (knownEffects.length === 0) {
+    return 'emptyPlan';
+  }
+  return knownEffects.includes(null) ? 'insufficientData' : 'neutral';
 }

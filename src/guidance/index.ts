@@ -3,7 +3,7 @@ export {
   getBaselineMean,
   getBaselineProgress,
   getMissingEntries,
-  isBelowActivityFloor,
+  isFirstDayAfterBaseline,
   listBaselineDates,
   type MissingEntries,
 } from './baseline';
@@ -27,6 +27,7 @@ export {getInsights, type Insights, rankEffects} from './effects/insights';
 export {
   getCurvePeak,
   getExpectedLevel,
+  getFlatCurveReason,
   getMorningPainMean,
   isPainAboveCurve,
   type PainPoint,
@@ -43,4 +44,10 @@ export {
   changeBlock,
 } from './plan/editing';
 export {generatePlanBlocks} from './plan/generatePlanBlocks';
+export {
+  getPlanProgress,
+  isBelowActivityFloor,
+  isFlareDay,
+  type PlanProgress,
+} from './plan/progress';
 export {sumActiveMinutes} from './records';

@@ -80,22 +80,21 @@ function fitRidgeRegression(
   const transposedDesign = new Matrix(columns);
   const design = transposedDesign.transpose();
   const responseVector = Matrix.columnVector(response);
-  const covariance = inverse(
-    transposedDesign.mmul(design).add(Matrix.diag(penalties)),
+  const gram = transposedDesign.mmul(design);
+  const penalisedInverse = inverse(Matrix.diag(penalties).add(gram));
+  const shrinkage = penalisedInverse.mmul(gram);
+  const coefficients = penalisedInverse.mmul(
+    transposedDesign.mmul(responseVector),
   );
-  const coefficients = covariance.mmul(transposedDesign.mmul(responseVector));
   const residuals = design.mmul(coefficients).sub(responseVector);
-  const parameterCount = sumBy(
-    range(columns.length),
-    index => 1 - penalties[index] * covariance.get(index, index),
-  );
-  const variance =
-    residuals.dot(residuals) / Math.max(1, response.length - parameterCount);
+  const degreesOfFreedom = Math.max(1, response.length - shrinkage.trace());
+  const residualVariance = residuals.dot(residuals) / degreesOfFreedom;
+  const unitVariances = shrinkage.mmul(penalisedInverse).diag();
   return coefficients
     .getColumn(0)
     .map(
       (coefficient, index) =>
-        coefficient / Math.sqrt(variance * covariance.get(index, index)),
+        coefficient / Math.sqrt(residualVariance * unitVariances[index]),
     );
 }
 

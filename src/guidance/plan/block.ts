@@ -25,3 +25,9 @@ export function isModerateOrDemanding({type}: Category): boolean {
 export function getEndMinute(block: GeneratedBlock): number {
   return parseTime(block.start) + block.durationMin;
 }
+
+export function omitSkipped<T extends Pick<PlanBlock, 'status'>>(
+  blocks: readonly T[],
+): T[] {
+  return blocks.filter(block => block.status !== 'skipped');
+}
