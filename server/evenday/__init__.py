@@ -7,6 +7,8 @@ from evenday.auth.routes import auth_blueprint
 from evenday.config import Settings, build_flask_config
 from evenday.database import init_database
 from evenday.errors import format_http_error
+from evenday.exercises.cli import exercises_cli
+from evenday.exercises.routes import exercises_blueprint
 from evenday.extensions import init_extensions
 from evenday.health.routes import health_blueprint
 from evenday.json_provider import ApiJsonProvider
@@ -40,7 +42,9 @@ def create_app(settings: Settings | None = None) -> APIFlask:
 
     app.register_blueprint(account_blueprint)
     app.register_blueprint(auth_blueprint)
+    app.register_blueprint(exercises_blueprint)
     app.register_blueprint(health_blueprint)
     app.register_blueprint(sync_blueprint)
     register_socket_handlers()
+    app.cli.add_command(exercises_cli)
     return app

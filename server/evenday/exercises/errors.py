@@ -1,0 +1,2 @@
+class ContentError(Exception):
+    """Invalid input from the publisher. Nothing has been stored when it is raised."""
