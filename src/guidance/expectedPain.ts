@@ -16,6 +16,7 @@ import {
 } from '../utils/dates';
 import {listLoggedDays} from './days';
 import {type Effect, isConclusive} from './effects/effect';
+import {omitSkipped} from './plan/block';
 import {getMean, reachesThreshold} from './statistics';
 
 const MORNING_START_MINUTE = 4 * MINUTES_PER_HOUR;
