@@ -1,0 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useSignIn} from '../../hooks/account/useSignIn';
+
+/** Returns a function that requests a code for `email`, then opens the screen that takes it. */
+export function useStartCodeSignIn(): (email: string) => Promise<void> {
+  const navigation = useNavigation();
+  const {requestCode} = useSignIn();
+
+  return async email => {
+    await requestCode(email);
+    navigation.navigate('CodeSignIn', {email: email.trim().toLowerCase()});
+  };
+}
