@@ -1,0 +1,102 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import type {Control} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {FormTextField} from '../../../components/FormTextField';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {CATEGORY_TYPES} from '../../../constants/categories';
+import {MAX_CATEGORY_NAME_LENGTH} from '../../../constants/limits';
+import {useCategories} from '../../../hooks/categories/useCategories';
+import {collapseWhitespace} from '../../../utils/collapseWhitespace';
+import {countCodePoints} from '../../../utils/textInput';
+import {findNameConflict} from '../categoryForm';
+import type {CategoryFormValues} from '../categoryForm';
+import {ColourPicker} from './ColourPicker';
+import {IconPicker} from './IconPicker';
+
+function FieldGroup({
+  label,
+  children,
+}: PropsWithChildren<{label: string}>): ReactElement {
+  return (
+    <View className="gap-1.5 pt-1">
+      <AppText variant="secondary" color="textSecondary">
+        {label}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+export function CategoryFields({
+  control,
+}: {
+  control: Control<CategoryFormValues>;
+}): ReactElement {
+  const {t} = useTranslation(['categories', 'common']);
+  const categories = useCategories();
+  const {field: typeField} = useController({control, name: 'type'});
+  const {field: colourField} = useController({control, name: 'colour'});
+  const {field: iconField} = useController({control, name: 'icon'});
+
+  function validateName(name: string, {id}: CategoryFormValues): string | true {
+    const length = countCodePoints(collapseWhitespace(name));
+    if (length === 0) {
+      return t('form.nameRequired');
+    }
+    if (length > MAX_CATEGORY_NAME_LENGTH) {
+      return t('form.nameTooLong', {limit: MAX_CATEGORY_NAME_LENGTH, length});
+    }
+    const conflict = findNameConflict(categories, {id, name});
+    if (conflict) {
+      return t(
+        conflict.archived ? 'form.nameDuplicateArchived' : 'form.nameDuplicate',
+        {name: conflict.name},
+      );
+    }
+    return true;
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        rules={{validate: validateName}}
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        enterKeyHint="done"
+      />
+      <FieldGroup label={t('form.type')}>
+        <SegmentedControl
+          label={t('form.type')}
+          options={CATEGORY_TYPES.map(type => ({
+            value: type,
+            label: t(`common:categoryTypes.${type}`),
+          }))}
+          value={typeField.value}
+          onChange={typeField.onChange}
+        />
+        <AppText variant="secondary">
+          {t(`typeDescriptions.${typeField.value}`)}
+        </AppText>
+      </FieldGroup>
+      <FieldGroup label={t('form.colour')}>
+        <ColourPicker
+          value={colourField.value}
+          onChange={colourField.onChange}
+        />
+      </FieldGroup>
+      <FieldGroup label={t('form.icon')}>
+        <IconPicker
+          value={iconField.value}
+          colour={colourField.value}
+          onChange={iconField.onChange}
+        />
+      </FieldGroup>
+    </>
+  );
+}
