@@ -1,0 +1,80 @@
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sun from 'lucide-react-native/icons/sun';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {CheckboxRow} from '../../components/CheckboxRow';
+import {EmptyState} from '../../components/EmptyState';
+import {ErrorNotice} from '../../components/ErrorNotice';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {useOnboarding} from '../../hooks/account/useOnboarding';
+import {useSubmission} from '../../hooks/forms/useSubmission';
+import {OnboardingStep} from './components/OnboardingStep';
+
+const OVERVIEW_ROWS = [
+  {key: 'log', icon: NotebookPen},
+  {key: 'plan', icon: Sun},
+  {key: 'review', icon: ChartSpline},
+] as const;
+
+export function DisclaimerConsentScreen(): ReactElement {
+  const {t} = useTranslation(['eligibility', 'common']);
+  const {acceptDisclaimer} = useOnboarding();
+  const {control, handleSubmit} = useForm({defaultValues: {isAccepted: false}});
+  const {field, fieldState} = useController({
+    control,
+    name: 'isAccepted',
+    rules: {required: t('consent.required')},
+  });
+  const {submit, isSubmitting, errorMessage} = useSubmission(
+    handleSubmit(() => acceptDisclaimer()),
+  );
+
+  return (
+    <OnboardingStep
+      stepNumber={2}
+      title={t('consent.title')}
+      subtitle={t('consent.subtitle')}
+      footer={
+        <>
+          <ErrorNotice message={fieldState.error?.message ?? errorMessage} />
+          <Button
+            label={t('common:actions.continue')}
+            isBusy={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      <Card>
+        <EmptyState
+          illustration="sunrise"
+          title={t('consent.disclaimerTitle')}
+          message={t('common:disclaimer')}
+        />
+        <CheckboxRow
+          label={t('consent.accept')}
+          isChecked={field.value}
+          onChange={field.onChange}
+        />
+      </Card>
+      <Card title={t('consent.overviewTitle')}>
+        <View className="-my-1.5">
+          {OVERVIEW_ROWS.map(({key, icon}) => (
+            <ListRow
+              key={key}
+              leading={<IconTile icon={icon} />}
+              title={t(`consent.overview.${key}.title`)}
+              subtitle={t(`consent.overview.${key}.message`)}
+            />
+          ))}
+        </View>
+      </Card>
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {ErrorNotice} from '../../components/ErrorNotice';
+import {useOnboarding} from '../../hooks/account/useOnboarding';
+import {useSubmission} from '../../hooks/forms/useSubmission';
+import {OnboardingStep} from './components/OnboardingStep';
+import {QuestionField} from './components/QuestionField';
+import {SignOutRow} from './components/SignOutRow';
+import {
+  hasDisqualifyingAnswer,
+  needsCrisisAdvice,
+  QUESTIONS,
+} from './eligibility';
+import type {Answers} from './eligibility';
+
+export function EligibilityScreen(): ReactElement {
+  const {t} = useTranslation(['eligibility', 'common']);
+  const {confirmEligible, markNotSuitable} = useOnboarding();
+  const {control, handleSubmit, formState} = useForm<Answers>();
+  const {submit, isSubmitting, errorMessage} = useSubmission(
+    handleSubmit(answers =>
+      hasDisqualifyingAnswer(answers)
+        ? markNotSuitable({needsCrisisAdvice: needsCrisisAdvice(answers)})
+        : confirmEligible(),
+    ),
+  );
+  const unansweredCount = Object.keys(formState.errors).length;
+
+  return (
+    <OnboardingStep
+      stepNumber={1}
+      title={t('title')}
+      subtitle={t('subtitle')}
+      footer={
+        <>
+          <ErrorNotice
+            message={
+              unansweredCount > 0
+                ? t('unanswered', {count: unansweredCount})
+                : errorMessage
+            }
+          />
+          <Button
+            label={t('common:actions.continue')}
+            isBusy={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      <Card>
+        <View className="gap-5">
+          {QUESTIONS.map(({key}) => (
+            <QuestionField key={key} control={control} name={key} />
+          ))}
+        </View>
+      </Card>
+      <Card isList>
+        <SignOutRow />
+      </Card>
+    </OnboardingStep>
+  );
+}
