@@ -6,6 +6,7 @@ import {clockReducer} from './clock/clockSlice';
 import {guidanceReducer} from './guidance/guidanceSlice';
 import {appearanceReducer} from './preferences/appearanceSlice';
 import {replicaReducer} from './records/replicaSlice';
+import {reminderAccessReducer} from './reminders/reminderAccessSlice';
 import {syncReducer} from './sync/syncSlice';
 
 const combinedReducer = combineReducers({
@@ -14,6 +15,7 @@ const combinedReducer = combineReducers({
   appearance: appearanceReducer,
   clock: clockReducer,
   guidance: guidanceReducer,
+  reminderAccess: reminderAccessReducer,
   replica: replicaReducer,
   sync: syncReducer,
 });
