@@ -8,6 +8,9 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
+  Launch: undefined;
+  LoadError: undefined;
+  FirstDownload: undefined;
   Welcome: undefined;
   CodeSignIn: {email: string};
   PasswordSignIn: {email: string};

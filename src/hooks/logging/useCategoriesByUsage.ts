@@ -1,0 +1,36 @@
+import countBy from 'lodash/countBy';
+import sortBy from 'lodash/sortBy';
+import {useMemo, useState} from 'react';
+
+import {STARTER_CATEGORIES} from '../../constants/categories';
+import type {StarterCategoryKey} from '../../constants/categories';
+import {selectUserId} from '../../store/account/selectors';
+import type {Category} from '../../types/records';
+import {getStarterCategoryId} from '../../utils/recordIds';
+import {useActiveCategories} from '../categories/useCategories';
+import {useGuidanceDiary} from '../entries/useGuidanceDiary';
+import {useAppSelector} from '../useStore';
+
+const STARTER_KEYS = Object.keys(STARTER_CATEGORIES) as StarterCategoryKey[];
+
+/** Active categories, most used first; ties put the user's own before the starter set. */
+export function useCategoriesByUsage(): Category[] {
+  const userId = useAppSelector(selectUserId);
+  const categories = useActiveCategories();
+  const {activityEntries} = useGuidanceDiary();
+  // Counted once per mount, so that a sync cannot reorder an open picker.
+  const [entryCounts] = useState(() =>
+    countBy(activityEntries, entry => entry.categoryId),
+  );
+
+  return useMemo(() => {
+    const starterIds = STARTER_KEYS.map(key =>
+      getStarterCategoryId(userId, key),
+    );
+    return sortBy(
+      categories,
+      category => -(entryCounts[category.id] ?? 0),
+      category => starterIds.indexOf(category.id),
+    );
+  }, [categories, entryCounts, userId]);
+}

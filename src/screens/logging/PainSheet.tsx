@@ -1,0 +1,106 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {FormTextField} from '../../components/FormTextField';
+import type {SheetControl} from '../../components/sheet/useSheet';
+import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
+import {useNow} from '../../hooks/clock/useNow';
+import type {PainEntry} from '../../types/records';
+import {createEntryTime} from '../../utils/entryTime';
+import {createRecordId} from '../../utils/recordIds';
+import {EntrySheet} from './components/EntrySheet';
+import {EntryTimeField} from './components/EntryTimeField';
+import {PainLevelField} from './components/PainLevelField';
+import {getInitialTime, normalizeNote, useEntryFormRules} from './entryForm';
+import type {EntryFormValues} from './entryForm';
+import {parsePainLevel} from './painLevels';
+import {useEntryWriter} from './useEntryWriter';
+
+interface PainFormValues extends EntryFormValues {
+  level: string;
+}
+
+export function PainSheet({
+  sheet,
+  date,
+  entry,
+}: EntrySheetParams<PainEntry> & {sheet: SheetControl}): ReactElement {
+  const {t} = useTranslation('logging');
+  const now = useNow();
+  const rules = useEntryFormRules();
+  const {saveEntry, deleteEntry} = useEntryWriter('painEntries', sheet, entry);
+  const [entryId] = useState(() => entry?.id ?? createRecordId());
+
+  const {control, handleSubmit, formState} = useForm<PainFormValues>({
+    mode: 'onChange',
+    defaultValues: {
+      level: entry ? String(entry.level) : '',
+      time: entry
+        ? {timestamp: entry.at, utcOffsetMin: entry.utcOffsetMin}
+        : getInitialTime(date),
+      note: entry?.note ?? '',
+    },
+  });
+  const {errors, isDirty, dirtyFields} = formState;
+  const {field: levelField} = useController({
+    control,
+    name: 'level',
+    rules: {
+      validate: text => parsePainLevel(text) !== null || t('pain.invalidLevel'),
+    },
+  });
+  const {field: timeField} = useController({
+    control,
+    name: 'time',
+    rules: rules.time,
+  });
+
+  async function savePainEntry(values: PainFormValues): Promise<void> {
+    const {timestamp, utcOffsetMin} =
+      values.time ?? createEntryTime(new Date());
+    const level = parsePainLevel(values.level);
+    if (level !== null) {
+      await saveEntry({
+        id: entryId,
+        at: timestamp,
+        utcOffsetMin,
+        level,
+        note: normalizeNote(values.note),
+      });
+    }
+  }
+
+  return (
+    <EntrySheet
+      control={sheet}
+      title={t(timeField.value ? 'pain.pastTitle' : 'pain.title')}
+      hasUnsavedInput={entry ? isDirty : dirtyFields.note === true}
+      onSave={handleSubmit(savePainEntry)}
+      onDelete={deleteEntry}>
+      <PainLevelField
+        value={levelField.value}
+        onChange={levelField.onChange}
+        errorMessage={errors.level?.message}
+      />
+      <EntryTimeField
+        kind="pain"
+        value={timeField.value ?? createEntryTime(now)}
+        isAutomatic={timeField.value === null}
+        onChange={timeField.onChange}
+        errorMessage={errors.time?.message}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        rules={rules.note}
+        label={t('note.label')}
+        isLabelInline
+        icon={Pencil}
+        multiline
+      />
+    </EntrySheet>
+  );
+}

@@ -1,0 +1,97 @@
+import clamp from 'lodash/clamp';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput, View} from 'react-native';
+
+import {AppText, SCALE_CAP_PROPS} from '../../../components/AppText';
+import {FieldError} from '../../../components/FieldError';
+import {Stepper} from '../../../components/Stepper';
+import {
+  MAX_DURATION_MINUTES,
+  MIN_DURATION_MINUTES,
+} from '../../../constants/limits';
+import {useAppTheme} from '../../../themes/appTheme';
+import {parseWholeNumber} from '../../../utils/textInput';
+
+const STEP_MINUTES = 5;
+
+export function parseDuration(text: string): number | null {
+  return parseWholeNumber(text, MIN_DURATION_MINUTES, MAX_DURATION_MINUTES);
+}
+
+export function useDurationRules(): {
+  validate: (text: string) => true | string;
+} {
+  const {t} = useTranslation('logging');
+  return {
+    validate: text =>
+      parseDuration(text) !== null ||
+      t('duration.invalid', {
+        min: MIN_DURATION_MINUTES,
+        max: MAX_DURATION_MINUTES,
+      }),
+  };
+}
+
+interface DurationFieldProps {
+  label: string;
+  /** The typed minutes, which can be empty or out of range. */
+  value: string;
+  onChange: (value: string) => void;
+  errorMessage?: string;
+}
+
+export function DurationField({
+  label,
+  value,
+  onChange,
+  errorMessage,
+}: DurationFieldProps): ReactElement {
+  const {t} = useTranslation('logging');
+  const {colors} = useAppTheme();
+  const stepCount = (parseDuration(value) ?? 0) / STEP_MINUTES;
+
+  function setStepCount(newStepCount: number): void {
+    onChange(
+      String(
+        clamp(
+          newStepCount * STEP_MINUTES,
+          MIN_DURATION_MINUTES,
+          MAX_DURATION_MINUTES,
+        ),
+      ),
+    );
+  }
+
+  return (
+    <View className="gap-1">
+      <Stepper
+        label={label}
+        decrement={{
+          label: t('duration.decrease'),
+          onPress: () => setStepCount(Math.ceil(stepCount) - 1),
+        }}
+        increment={{
+          label: t('duration.increase'),
+          onPress: () => setStepCount(Math.floor(stepCount) + 1),
+        }}>
+        <View className="flex-row items-center gap-1 pr-2">
+          <TextInput
+            accessibilityLabel={t('duration.minutes')}
+            value={value}
+            onChangeText={onChange}
+            inputMode="numeric"
+            selectTextOnFocus
+            {...SCALE_CAP_PROPS}
+            className="h-target w-target p-0 text-right font-rubik-medium text-heading"
+            style={{color: errorMessage ? colors.trigger : colors.text}}
+          />
+          <AppText variant="heading" isScaleCapped aria-hidden className="pr-3">
+            {t('duration.unit')}
+          </AppText>
+        </View>
+      </Stepper>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
