@@ -3,6 +3,7 @@ import {combineReducers, type UnknownAction} from '@reduxjs/toolkit';
 import {accountReducer} from './account/accountSlice';
 import {appReducer, localDataWiped} from './app/appSlice';
 import {clockReducer} from './clock/clockSlice';
+import {exercisesReducer} from './exercises/exercisesSlice';
 import {guidanceReducer} from './guidance/guidanceSlice';
 import {appearanceReducer} from './preferences/appearanceSlice';
 import {replicaReducer} from './records/replicaSlice';
@@ -14,6 +15,7 @@ const combinedReducer = combineReducers({
   app: appReducer,
   appearance: appearanceReducer,
   clock: clockReducer,
+  exercises: exercisesReducer,
   guidance: guidanceReducer,
   reminderAccess: reminderAccessReducer,
   replica: replicaReducer,
