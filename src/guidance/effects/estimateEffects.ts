@@ -22,6 +22,7 @@ import {
 
 const LARGE_PAIN_DIFFERENCE = 1.5;
 const MIN_T_STATISTIC = 2;
+const MIN_REST_TRIGGER_T_STATISTIC = 3;
 const MIN_CONFOUNDER_OVERLAP = 1 / 3;
 
 interface Estimate {
@@ -55,12 +56,14 @@ function classifyEvidence(
   }
   const difference = getPainDifference(evidence);
   const direction = getDirection(evidence);
-  // People rest because they hurt, so high pain after rest is no evidence in itself.
+  // People rest because they hurt, so high pain after rest is weak evidence.
+  const isRestTrigger = category.type === 'rest' && direction === 'trigger';
   const isLarge =
-    reachesThreshold(Math.abs(difference), LARGE_PAIN_DIFFERENCE) &&
-    !(category.type === 'rest' && direction === 'trigger');
+    !isRestTrigger &&
+    reachesThreshold(Math.abs(difference), LARGE_PAIN_DIFFERENCE);
   const survivesAdjustment =
-    Math.sign(difference) * tStatistic >= MIN_T_STATISTIC;
+    Math.sign(difference) * tStatistic >=
+    (isRestTrigger ? MIN_REST_TRIGGER_T_STATISTIC : MIN_T_STATISTIC);
   return isLarge || survivesAdjustment ? direction : 'inconclusive';
 }
 
