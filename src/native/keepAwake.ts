@@ -1,0 +1,13 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+
+import type {KeepAwake} from '../types/adapters';
+
+export const keepAwake: KeepAwake = {
+  acquireWakeLock() {
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  },
+};
