@@ -66,7 +66,10 @@ interface ExerciseIllustrationProps {
   isDark: boolean;
 }
 
-/** Fills its parent, whose aspect ratio must be between 5:4 and 16:9. */
+export const MIN_ASPECT_RATIO = 5 / 4;
+export const MAX_ASPECT_RATIO = 16 / 9;
+
+/** Fills its parent. Outside MIN_ASPECT_RATIO to MAX_ASPECT_RATIO, the figure is cropped. */
 export const ExerciseIllustration = memo(
   ({exerciseId, kind, isDark}: ExerciseIllustrationProps) => {
     const [Scene, tintName] =

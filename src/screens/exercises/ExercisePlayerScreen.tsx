@@ -1,0 +1,80 @@
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Screen} from '../../components/Screen';
+import {useExercise} from '../../hooks/exercises/useExercise';
+import type {Exercise} from '../../types/exercises';
+import type {RootStackParamList} from '../../types/navigation';
+import {joinDetails} from '../../utils/formatting';
+import {DoneFooter} from './components/DoneFooter';
+import {UnavailableExercise} from './components/UnavailableExercise';
+import {formatCountdown} from './durations';
+import {PlayerControls} from './player/PlayerControls';
+import {StepProgress} from './player/StepProgress';
+import {StepVisual} from './player/StepVisual';
+import {useHandsFreeCues} from './player/useHandsFreeCues';
+import {usePlayback} from './player/usePlayback';
+
+const MIN_WINDOW_HEIGHT_FOR_LARGE_TEXT = 660;
+
+function ExercisePlayer({exercise}: {exercise: Exercise}): ReactElement {
+  const {t} = useTranslation('exercises');
+  const navigation = useNavigation();
+  const {height} = useWindowDimensions();
+  const playback = usePlayback(exercise.stepTimings);
+  useHandsFreeCues(exercise, playback);
+
+  const {stepIndex} = playback;
+  const stepCount = exercise.steps.length;
+  const isFinished = playback.status === 'finished';
+  const progress = joinDetails([
+    t('player.stepPosition', {number: stepIndex + 1, count: stepCount}),
+    t('player.timeLeft', {time: formatCountdown(playback.remainingSec)}),
+  ]);
+
+  return (
+    <Screen
+      title={exercise.title}
+      subtitle={isFinished ? t('player.finished') : progress}
+      onBack={navigation.goBack}
+      footer={
+        <DoneFooter exercise={exercise} durationMin={playback.playedMinutes} />
+      }>
+      <Card className="grow">
+        <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
+        <StepVisual exercise={exercise} playback={playback} />
+        <View className="grow justify-center">
+          <AppText
+            variant={
+              height >= MIN_WINDOW_HEIGHT_FOR_LARGE_TEXT ? 'lead' : 'body'
+            }
+            className="text-center">
+            {isFinished
+              ? t('player.finishedMessage')
+              : exercise.steps[stepIndex]}
+          </AppText>
+        </View>
+        <PlayerControls playback={playback} />
+      </Card>
+    </Screen>
+  );
+}
+
+export function ExercisePlayerScreen(): ReactElement {
+  const {params} = useRoute<RouteProp<RootStackParamList, 'ExercisePlayer'>>();
+  // Keeps the version that was current on mount, so that a refresh cannot change running steps.
+  const [exercise] = useState(useExercise(params.exerciseId));
+  return exercise ? (
+    <ExercisePlayer exercise={exercise} />
+  ) : (
+    <UnavailableExercise />
+  );
+}

@@ -1,0 +1,68 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, RefreshControl, View} from 'react-native';
+
+import {Card} from '../../components/Card';
+import {ScreenFrame, useBottomPadding} from '../../components/ScreenFrame';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {showToast} from '../../components/toast/showToast';
+import {useRefreshControlProps} from '../../components/useRefreshControlProps';
+import {useExerciseLibrary} from '../../hooks/exercises/useExerciseLibrary';
+import {useErrorMessage} from '../../hooks/forms/useErrorMessage';
+import {useAppTheme} from '../../themes/appTheme';
+import type {ExerciseKind} from '../../types/exercises';
+import {ExerciseRow} from './components/ExerciseRow';
+import {LibraryStatus} from './components/LibraryStatus';
+
+const KINDS: readonly ExerciseKind[] = ['rehab', 'relaxation', 'mindfulness'];
+
+export function ExercisesScreen(): ReactElement {
+  const {t} = useTranslation('exercises');
+  const {colors} = useAppTheme();
+  const {exercises, refreshLibrary} = useExerciseLibrary();
+  const getErrorMessage = useErrorMessage();
+  const [selectedKind, setSelectedKind] = useState<ExerciseKind>('rehab');
+  const paddingBottom = useBottomPadding();
+  const refreshControlProps = useRefreshControlProps(async () => {
+    const errorCode = await refreshLibrary();
+    if (errorCode && exercises) {
+      showToast({message: getErrorMessage(errorCode), isError: true});
+    }
+  });
+
+  return (
+    <ScreenFrame>
+      <FlatList
+        className="px-3"
+        contentContainerStyle={{paddingBottom}}
+        data={exercises?.filter(({kind}) => kind === selectedKind)}
+        renderItem={({item}) => <ExerciseRow exercise={item} />}
+        refreshControl={<RefreshControl {...refreshControlProps} />}
+        ListHeaderComponent={
+          <View className="gap-2.5">
+            <ScreenHeader title={t('title')} subtitle={t('subtitle')} />
+            <View
+              className="rounded-card p-1"
+              style={{backgroundColor: colors.surface}}>
+              <SegmentedControl
+                label={t('kindLabel')}
+                options={KINDS.map(kind => ({
+                  value: kind,
+                  label: t(`kinds.${kind}`),
+                }))}
+                value={selectedKind}
+                onChange={setSelectedKind}
+              />
+            </View>
+          </View>
+        }
+        ListEmptyComponent={
+          <Card className="mt-2.5">
+            <LibraryStatus />
+          </Card>
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,53 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {ErrorNotice} from '../../../components/ErrorNotice';
+import {useLogExercise} from '../../../hooks/exercises/useLogExercise';
+import {useSubmission} from '../../../hooks/forms/useSubmission';
+import type {Exercise} from '../../../types/exercises';
+import {useActivitySavedToast} from '../../logging/useActivitySavedToast';
+
+interface DoneFooterProps extends PropsWithChildren {
+  exercise: Exercise;
+  durationMin: number;
+}
+
+/** The Done button. It is the secondary action when `children` holds a primary one. */
+export function DoneFooter({
+  exercise,
+  durationMin,
+  children,
+}: DoneFooterProps): ReactElement {
+  const {t} = useTranslation(['exercises', 'common']);
+  const navigation = useNavigation();
+  const logExercise = useLogExercise(exercise);
+  const showSavedToast = useActivitySavedToast();
+  const {submit, isSubmitting, errorMessage} = useSubmission(async () => {
+    const {deleteEntry} = await logExercise(durationMin);
+    navigation.dispatch(StackActions.popTo('Tabs'));
+    showSavedToast(
+      t('logged', {title: exercise.title, count: durationMin}),
+      deleteEntry,
+    );
+  });
+
+  return (
+    <>
+      <ErrorNotice message={errorMessage} />
+      <ButtonRow>
+        <Button
+          label={t('common:actions.done')}
+          icon={Check}
+          variant={children ? 'tonal' : 'primary'}
+          isBusy={isSubmitting}
+          onPress={submit}
+        />
+        {children}
+      </ButtonRow>
+    </>
+  );
+}
