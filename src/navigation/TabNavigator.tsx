@@ -1,0 +1,27 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+
+import {LaunchScreen as DiaryScreen} from '../screens/startup/LaunchScreen';
+import {ExercisesScreen} from '../screens/exercises/ExercisesScreen';
+import {LaunchScreen as SettingsScreen} from '../screens/startup/LaunchScreen';
+import {LaunchScreen as TodayScreen} from '../screens/startup/LaunchScreen';
+import type {TabParamList} from '../types/navigation';
+import {FloatingTabBar} from './FloatingTabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <FloatingTabBar {...props} />;
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Diary" component={DiaryScreen} />
+      <Tab.Screen name="Exercises" component={ExercisesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

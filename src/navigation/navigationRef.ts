@@ -1,0 +1,9 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
+
+import type {RootStackParamList} from '../types/navigation';
+
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();
+
+export function navigateToCategories(): void {
+  navigationRef.navigate('Categories');
+}

@@ -1,0 +1,140 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {CheckboxRow} from '../../components/CheckboxRow';
+import {FormTextField} from '../../components/FormTextField';
+import type {SheetControl} from '../../components/sheet/useSheet';
+import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
+import {useNow} from '../../hooks/clock/useNow';
+import {useTimeFormatter} from '../../hooks/formatting/useTimeFormatter';
+import {useOverlappingEntry} from '../../hooks/logging/useOverlappingEntry';
+import {useMatchingBlock} from '../../hooks/plans/useMatchingBlock';
+import type {ActivityEntry} from '../../types/records';
+import {parseTime} from '../../utils/dates';
+import {createRecordId} from '../../utils/recordIds';
+import {ActivityAmountFields} from './components/ActivityAmountFields';
+import {CategoryPicker} from './components/CategoryPicker';
+import {EntrySheet} from './components/EntrySheet';
+import {EntryTimeField} from './components/EntryTimeField';
+import {OverlapNotice} from './components/OverlapNotice';
+import {normalizeNote, useEntryFormRules} from './entryForm';
+import {getActivityInterval, useActivityForm} from './useActivityForm';
+import {useActivitySavedToast} from './useActivitySavedToast';
+import {useEntryWriter} from './useEntryWriter';
+
+interface ActivitySheetProps extends EntrySheetParams<ActivityEntry> {
+  sheet: SheetControl;
+  onCreateCategory: () => void;
+}
+
+export function ActivitySheet({
+  sheet,
+  date,
+  entry,
+  onCreateCategory,
+}: ActivitySheetProps): ReactElement {
+  const {t} = useTranslation('logging');
+  const formatTime = useTimeFormatter();
+  const rules = useEntryFormRules();
+  const showActivitySavedToast = useActivitySavedToast();
+  const {saveEntry, deleteEntry} = useEntryWriter(
+    'activityEntries',
+    sheet,
+    entry,
+  );
+  const [entryId] = useState(() => entry?.id ?? createRecordId());
+  const [shouldCompleteBlock, setShouldCompleteBlock] = useState(true);
+
+  const {form, applyCategoryDefaults} = useActivityForm({date, entry});
+  const {control} = form;
+  const {errors, isDirty, dirtyFields, isSubmitting} = form.formState;
+  const {field: categoryField} = useController({
+    control,
+    name: 'categoryId',
+    rules: {required: t('activity.missingCategory')},
+  });
+  const {field: timeField} = useController({
+    control,
+    name: 'time',
+    rules: rules.time,
+  });
+  const hasUnsavedInput = entry ? isDirty : dirtyFields.note === true;
+
+  const values = form.watch();
+  const interval = getActivityInterval(values, useNow());
+  const overlappingEntry = useOverlappingEntry({id: entryId, ...interval});
+  const matchingBlock = useMatchingBlock({
+    categoryId: entry ? null : values.categoryId,
+    start: new Date(interval.start),
+    durationMin: interval.durationMin,
+  });
+
+  function saveActivityEntry(): Promise<void> {
+    const completedBlock = shouldCompleteBlock ? matchingBlock : null;
+    return saveEntry(
+      {
+        ...getActivityInterval(values, new Date()),
+        id: completedBlock?.entryId ?? entryId,
+        source: completedBlock ? 'plan' : (entry?.source ?? 'manual'),
+        exerciseId: entry?.exerciseId ?? null,
+        categoryId: values.categoryId,
+        effort: values.effort,
+        note: normalizeNote(values.note),
+      },
+      showActivitySavedToast,
+    );
+  }
+
+  return (
+    <EntrySheet
+      control={sheet}
+      title={t('activity.title')}
+      hasUnsavedInput={hasUnsavedInput}
+      onSave={form.handleSubmit(saveActivityEntry)}
+      onDelete={deleteEntry}>
+      <CategoryPicker
+        value={categoryField.value}
+        onChange={(categoryId, category) => {
+          categoryField.onChange(categoryId);
+          applyCategoryDefaults(category);
+        }}
+        onCreate={
+          hasUnsavedInput ? undefined : () => sheet.close(onCreateCategory)
+        }
+        errorMessage={errors.categoryId?.message}
+      />
+      <ActivityAmountFields form={form} />
+      <EntryTimeField
+        kind="activity"
+        value={{timestamp: interval.start, utcOffsetMin: interval.utcOffsetMin}}
+        isAutomatic={timeField.value === null}
+        onChange={timeField.onChange}
+        errorMessage={errors.time?.message}
+      />
+      {overlappingEntry && sheet.isOpen && !isSubmitting && (
+        <OverlapNotice entry={overlappingEntry} />
+      )}
+      {matchingBlock && (
+        <CheckboxRow
+          label={t('activity.completeBlock', {
+            time: formatTime(parseTime(matchingBlock.block.start)),
+          })}
+          isChecked={shouldCompleteBlock}
+          onChange={setShouldCompleteBlock}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        rules={rules.note}
+        label={t('note.label')}
+        isLabelInline
+        icon={Pencil}
+        multiline
+      />
+    </EntrySheet>
+  );
+}
