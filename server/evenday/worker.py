@@ -13,7 +13,7 @@ celery_app = Celery(flask_app.name)
 celery_app.config_from_object(flask_app.config["CELERY"])
 
 
-@celery_app.task
+@celery_app.task(shared=False)
 def run_sweep() -> None:
     """Erase what is due. The task is idempotent, so the next run completes an interrupted one."""
     with flask_app.app_context():

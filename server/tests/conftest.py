@@ -1,6 +1,8 @@
 """Each test gets an empty database: on PostgreSQL if TEST_DATABASE_URL is set, else on SQLite."""
 
 import os
+from contextlib import ExitStack
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -12,6 +14,7 @@ from evenday.config import Settings
 from evenday.database import db
 from evenday.extensions import mail
 from tests.support.api import EMAIL, Device, read_code, request_code, verify_code
+from tests.support.processes import run_server
 
 
 @pytest.fixture(autouse=True)
@@ -87,3 +90,23 @@ def sign_in(client, outbox):
 @pytest.fixture
 def device(sign_in):
     return sign_in()
+
+
+@pytest.fixture
+def process_settings(app, tmp_path, database_url):
+    """Return the settings with which a subprocess shares the database and secret key of `app`."""
+    return {"data_directory": tmp_path, "database_url": database_url}
+
+
+@pytest.fixture
+def start_server(process_settings):
+    """Return a function that starts gunicorn on this test's database, with extra settings."""
+    with ExitStack() as stack:
+        yield lambda **overrides: stack.enter_context(run_server(process_settings | overrides))
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Freeze the time at 2025-03-01T12:00Z. `clock.shift(timedelta)` moves it."""
+    time_machine.move_to(datetime(2025, 3, 1, 12, tzinfo=UTC), tick=False)
+    return time_machine

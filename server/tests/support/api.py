@@ -40,7 +40,7 @@ class Device:
         return response.json
 
 
-def build_auth_headers(token):
+def build_auth_headers(token: str) -> dict[str, str]:
     return {"Authorization": f"Bearer {token}"}
 
 
