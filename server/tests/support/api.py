@@ -40,7 +40,7 @@ class Device:
         return response.json
 
 
-def build_auth_headers(token: str) -> dict[str, str]:
+def build_auth_headers(token):
     return {"Authorization": f"Bearer {token}"}
 
 
