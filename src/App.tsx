@@ -3,12 +3,14 @@ import type {ReactElement} from 'react';
 
 import {AppProviders} from './AppProviders';
 import {useAppLifecycle} from './hooks/app/useAppLifecycle';
+import {useExerciseRefresh} from './hooks/exercises/useExerciseRefresh';
 import {RootNavigator} from './navigation/RootNavigator';
 import {createAppStore} from './store/createAppStore';
 import type {Adapters} from './types/adapters';
 
 function BackgroundTasks(): null {
   useAppLifecycle();
+  useExerciseRefresh();
   return null;
 }
 

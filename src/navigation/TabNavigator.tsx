@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 
+import {useReminderLifecycle} from '../hooks/reminders/useReminderLifecycle';
 import {LaunchScreen as DiaryScreen} from '../screens/startup/LaunchScreen';
 import {ExercisesScreen} from '../screens/exercises/ExercisesScreen';
 import {LaunchScreen as SettingsScreen} from '../screens/startup/LaunchScreen';
@@ -16,6 +17,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  useReminderLifecycle();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -5,6 +5,7 @@ import {CategoryTile} from '../../../components/CategoryTile';
 import {ListRow} from '../../../components/ListRow';
 import {useEntrySheets} from '../../../contexts/EntrySheetsContext';
 import {useCategory} from '../../../hooks/categories/useCategories';
+import {useExercise} from '../../../hooks/exercises/useExercise';
 import {useTimeFormatter} from '../../../hooks/formatting/useTimeFormatter';
 import type {ActivityEntry} from '../../../types/records';
 import {getLocalMinuteOfDay} from '../../../utils/dates';
@@ -19,6 +20,7 @@ export function ActivityEntryRow({
   const formatTime = useTimeFormatter();
   const {openActivitySheet} = useEntrySheets();
   const category = useCategory(entry.categoryId);
+  const exercise = useExercise(entry.exerciseId);
 
   return (
     <ListRow
@@ -28,6 +30,7 @@ export function ActivityEntryRow({
         formatTime(getLocalMinuteOfDay(entry.start, entry.utcOffsetMin)),
         t('common:minutesShort', {count: entry.durationMin}),
         t(`activity.sources.${entry.source}`),
+        exercise?.title,
         entry.note,
       ])}
       onPress={() => openActivitySheet({entry})}
