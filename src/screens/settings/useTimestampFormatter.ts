@@ -1,0 +1,17 @@
+import {useTimeFormatter} from '../../hooks/formatting/useTimeFormatter';
+import {getLocalDate, getLocalMinuteOfDay} from '../../utils/dates';
+import {useDayFormatter} from '../logging/useDayFormatter';
+
+/** Returns a function that formats the day and time of `timestamp` at `utcOffsetMin`. */
+export function useTimestampFormatter(): (
+  timestamp: string,
+  utcOffsetMin: number,
+) => string {
+  const formatDay = useDayFormatter();
+  const formatTime = useTimeFormatter();
+  return (timestamp, utcOffsetMin) =>
+    [
+      formatDay(getLocalDate(timestamp, utcOffsetMin)),
+      formatTime(getLocalMinuteOfDay(timestamp, utcOffsetMin)),
+    ].join(', ');
+}
