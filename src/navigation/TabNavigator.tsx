@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useReminderLifecycle} from '../hooks/reminders/useReminderLifecycle';
 import {LaunchScreen as DiaryScreen} from '../screens/startup/LaunchScreen';
 import {ExercisesScreen} from '../screens/exercises/ExercisesScreen';
-import {LaunchScreen as SettingsScreen} from '../screens/startup/LaunchScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {LaunchScreen as TodayScreen} from '../screens/startup/LaunchScreen';
 import type {TabParamList} from '../types/navigation';
 import {FloatingTabBar} from './FloatingTabBar';
