@@ -42,6 +42,7 @@ export {
   applyFlareDay,
   type BlockChange,
   changeBlock,
+  setBlockStatus,
 } from './plan/editing';
 export {generatePlanBlocks} from './plan/generatePlanBlocks';
 export {

@@ -137,3 +137,14 @@ export function applyFlareDay(
       : block;
   });
 }
+
+/** Moves no block. */
+export function setBlockStatus(
+  blocks: readonly PlanBlock[],
+  blockId: string,
+  status: PlanBlock['status'],
+): PlanBlock[] {
+  return sortBy(blocks, 'start').map(block =>
+    block.id === blockId ? {...block, status} : block,
+  );
+}
