@@ -11,6 +11,7 @@ from evenday.exercises.errors import ContentError
 from evenday.exercises.records import ExerciseRecord
 
 MAX_FILE_BYTES = 1024 * 1024
+EXCERPT_RADIUS = 20
 
 
 def read_records(path: Path) -> list[ExerciseRecord]:
@@ -30,12 +31,16 @@ def read_records(path: Path) -> list[ExerciseRecord]:
 
 
 def _read_array(path: Path) -> list[object]:
-    if path.stat().st_size > MAX_FILE_BYTES:
-        raise ContentError(f"{path} is larger than {MAX_FILE_BYTES} bytes")
+    file_size = path.stat().st_size
+    if not 0 < file_size <= MAX_FILE_BYTES:
+        raise ContentError(f"{path} has {file_size} bytes; it must have 1 to {MAX_FILE_BYTES}")
     try:
         document = json.loads(path.read_bytes(), object_pairs_hook=_build_object)
     except UnicodeDecodeError as error:
         raise ContentError(f"{path} must be saved as UTF-8: {error}") from error
+    except json.JSONDecodeError as error:
+        excerpt = error.doc[max(0, error.pos - EXCERPT_RADIUS) : error.pos + EXCERPT_RADIUS]
+        raise ContentError(f"{path} is not valid JSON: {error}, near {excerpt!r}") from error
     except (ValueError, RecursionError) as error:
         raise ContentError(f"{path} is not valid JSON: {error}") from error
     if not isinstance(document, list) or not document:

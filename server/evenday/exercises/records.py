@@ -18,6 +18,7 @@ from evenday.exercises.schemas import ExerciseContent, ExerciseKind
 from evenday.schemas import ApiSchema
 
 SECONDS_PER_MINUTE = 60
+CONTROL_AND_SURROGATE_CATEGORIES = ("Cc", "Cs")
 
 
 def _normalize_text(value: object) -> object:
@@ -26,7 +27,7 @@ def _normalize_text(value: object) -> object:
         return value
     text = " ".join(unicodedata.normalize("NFC", value).split())
     for character in text:
-        if not character.isprintable():
+        if unicodedata.category(character) in CONTROL_AND_SURROGATE_CATEGORIES:
             raise ValueError(f"contains the non-printing character U+{ord(character):04X}")
     return text
 

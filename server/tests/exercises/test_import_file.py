@@ -60,14 +60,15 @@ def test_duplicate_id_is_rejected(publisher):
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [
-        pytest.param(b"", "is not valid JSON", id="empty file"),
+        pytest.param(b"", "has 0 bytes", id="empty file"),
         pytest.param(b'[\n{"id" "a"}]', "line 2 column 7", id="syntax error"),
+        pytest.param(b"// draft", "near '// draft'", id="comment"),
         pytest.param(b"[]", "one or more records", id="empty array"),
         pytest.param(b'{"id": "a"}', "must contain a JSON array", id="object"),
         pytest.param(b'[{"id": "a", "id": "b"}]', "key 'id' is repeated", id="repeated key"),
         pytest.param('["café"]'.encode("cp1252"), "must be saved as UTF-8", id="Windows-1252"),
         pytest.param(b"[" * 200_000, "is not valid JSON", id="deep nesting"),
-        pytest.param(b" " * (MAX_FILE_BYTES + 1), "is larger than", id="oversized"),
+        pytest.param(b" " * (MAX_FILE_BYTES + 1), "must have 1 to", id="oversized"),
     ],
 )
 def test_malformed_file_is_rejected_with_the_cause(publisher, content, expected_message):
@@ -91,6 +92,14 @@ def test_pasted_text_equals_typed_text(publisher, device, title):
     publisher.import_records(build_record(title=title))
 
     assert list_values(device, "title") == ["Café pause"]
+
+
+def test_emoji_sequence_is_kept(publisher, device):
+    title = "Stretch \U0001f9d8\u200d\u2640\ufe0f"
+
+    publisher.import_records(build_record(title=title))
+
+    assert list_values(device, "title") == [title]
 
 
 def test_import_beyond_the_library_limit_is_rolled_back(publisher, device, monkeypatch):
