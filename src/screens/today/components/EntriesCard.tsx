@@ -1,0 +1,64 @@
+import {useMemo} from 'react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {getMissingEntries, type MissingEntries} from '../../../guidance';
+import {useDayEntries} from '../../../hooks/entries/useDayEntries';
+import {useGuidanceDiary} from '../../../hooks/entries/useGuidanceDiary';
+import {EntryList} from '../../logging/components/EntryList';
+
+interface EntriesCardProps {
+  today: string;
+  isBaselineComplete: boolean;
+}
+
+function getBaselineHint({
+  needsActivity,
+  needsPain,
+}: MissingEntries): 'needsActivity' | 'needsPain' | 'counts' {
+  if (needsActivity) {
+    return 'needsActivity';
+  }
+  return needsPain ? 'needsPain' : 'counts';
+}
+
+export function EntriesCard({
+  today,
+  isBaselineComplete,
+}: EntriesCardProps): ReactElement {
+  const {t} = useTranslation('today');
+  const {activityEntries, painEntries} = useDayEntries(today);
+  const diary = useGuidanceDiary();
+  const missing = useMemo(
+    () => getMissingEntries(diary, today),
+    [diary, today],
+  );
+
+  if (missing.needsActivity && missing.needsPain) {
+    return isBaselineComplete ? (
+      <Card title={t('entries.title')} subtitle={t('entries.emptyWithPlan')} />
+    ) : (
+      <Card>
+        <EmptyState
+          illustration="diary"
+          title={t('entries.empty')}
+          message={t('entries.needsBoth')}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card
+      title={t('entries.title')}
+      subtitle={
+        isBaselineComplete
+          ? undefined
+          : t(`entries.${getBaselineHint(missing)}`)
+      }>
+      <EntryList activityEntries={activityEntries} painEntries={painEntries} />
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import Target from 'lucide-react-native/icons/target';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {IconTile} from '../../../components/IconTile';
+import {ListRow} from '../../../components/ListRow';
+import {ProgressRing} from '../../../components/ProgressRing';
+import {useAppTheme} from '../../../themes/appTheme';
+import type {Goal} from '../../../types/records';
+import {joinDetails} from '../../../utils/formatting';
+
+interface GoalProgressRowProps {
+  goal: Goal;
+  /** Minutes logged today in the goal's category. */
+  minutes: number;
+}
+
+export function GoalProgressRow({
+  goal: {text, categoryId, targetMinutesPerDay: target},
+  minutes,
+}: GoalProgressRowProps): ReactElement {
+  const {t} = useTranslation('today');
+  const {colors} = useAppTheme();
+
+  if (categoryId === null || target === null) {
+    const details = joinDetails([
+      categoryId !== null && t('goals.minutesToday', {count: minutes}),
+      target !== null && t('goals.target', {count: target}),
+    ]);
+    return (
+      <ListRow
+        leading={<IconTile icon={Target} />}
+        title={text}
+        subtitle={details || undefined}
+      />
+    );
+  }
+
+  const isReached = minutes >= target;
+  return (
+    <ListRow
+      leading={
+        <ProgressRing fraction={minutes / target} diameter={44} strokeWidth={6}>
+          {isReached && (
+            <Check size={18} strokeWidth={3} color={colors.primary} />
+          )}
+        </ProgressRing>
+      }
+      title={text}
+      subtitle={
+        isReached
+          ? t('goals.reached', {count: minutes})
+          : t('goals.progress', {minutes, target})
+      }
+    />
+  );
+}
