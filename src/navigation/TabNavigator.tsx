@@ -6,7 +6,7 @@ import {useReminderLifecycle} from '../hooks/reminders/useReminderLifecycle';
 import {LaunchScreen as DiaryScreen} from '../screens/startup/LaunchScreen';
 import {ExercisesScreen} from '../screens/exercises/ExercisesScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
-import {LaunchScreen as TodayScreen} from '../screens/startup/LaunchScreen';
+import {TodayScreen} from '../screens/today/TodayScreen';
 import type {TabParamList} from '../types/navigation';
 import {FloatingTabBar} from './FloatingTabBar';
 
