@@ -5,15 +5,11 @@ import mergeWith from 'lodash/mergeWith';
 
 import type {components} from '../../src/api/schema';
 import type {SessionTokens} from '../../src/types/adapters';
+import type {RecordSet} from '../../src/types/records';
 import type {Backend} from './configuration';
 import {readMailedCode} from './mailbox';
 
 type Schemas = components['schemas'];
-type RecordSet = Schemas['RecordSet'];
-
-export type SeedRecords = {
-  [Collection in keyof RecordSet]?: Readonly<RecordSet[Collection]>;
-};
 
 export interface Account {
   user: Schemas['User'];
@@ -62,9 +58,19 @@ export async function updateAccount(
   return {...account, user};
 }
 
+export function completeOnboarding(
+  account: Account,
+  now: Date,
+): Promise<Account> {
+  return updateAccount(account, {
+    eligibleAt: now.toISOString(),
+    disclaimerAcceptedAt: now.toISOString(),
+  });
+}
+
 export async function pushRecords(
   {http}: Account,
-  records: SeedRecords,
+  records: Partial<RecordSet>,
 ): Promise<void> {
   for (const collection of COLLECTIONS) {
     for (const batch of chunk<unknown>(records[collection], MAX_PUSH_SIZE)) {

@@ -6,9 +6,6 @@ export interface Backend {
   mailUrl: string;
 }
 
-/** Flask commands that prepare an empty or outdated database. Both are idempotent. */
-export const DATABASE_SETUP_COMMANDS = [['db', 'upgrade']];
-
 export function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;
 }

@@ -15,3 +15,11 @@ export async function runFlask(
   );
   return stdout;
 }
+
+/** Migrates the database and loads the exercise library. Both steps are idempotent. */
+export async function prepareDatabase(
+  environment: Record<string, string>,
+): Promise<void> {
+  await runFlask(['db', 'upgrade'], environment);
+  await runFlask(['exercises', 'import-bundled'], environment);
+}

@@ -9,12 +9,11 @@ import {
   type Backend,
   buildMailCatcherArguments,
   buildServerEnvironment,
-  DATABASE_SETUP_COMMANDS,
   getLoopbackUrl,
   LOOPBACK_HOST,
 } from '../../dev/backend/configuration';
-import {runFlask} from '../../dev/backend/flask';
-import {waitForBackend} from '../../dev/backend/waitForBackend';
+import {prepareDatabase, runFlask} from '../../dev/backend/flask';
+import {waitForBackend} from '../../dev/backend/readiness';
 import {ROOT_DIRECTORY, SERVER_DIRECTORY} from '../../dev/paths';
 
 /** Every test connects from the loopback address, so all count as one client. */
@@ -66,9 +65,7 @@ export async function startTestServer(
     ...settings,
   };
 
-  for (const commandArguments of DATABASE_SETUP_COMMANDS) {
-    await runFlask(commandArguments, environment);
-  }
+  await prepareDatabase(environment);
   const stopMailCatcher = startProcess(
     path.join(ROOT_DIRECTORY, 'node_modules/.bin/maildev'),
     buildMailCatcherArguments(smtpPort, mailPort),
