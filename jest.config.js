@@ -58,8 +58,8 @@ module.exports = {
       testMatch: ['**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: [
-        '<rootDir>/test/jest/setupClock.ts',
         '<rootDir>/test/jest/setupNative.ts',
+        '<rootDir>/test/jest/setupClock.ts',
       ],
     },
   ],
