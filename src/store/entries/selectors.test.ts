@@ -60,7 +60,7 @@ describe('while three years of entries are still loading', () => {
   it('has the first page of logged dates', async () => {
     const device = await createDevice({records});
 
-    expect(selectLoggedDates(device.getState(), 10)).toEqual({
+    expect(selectLoggedDates(device.getState(), 10, TEST_DATE)).toEqual({
       dates: listDates(TEST_DATE, 12).reverse(),
       hasMore: true,
       isLoading: false,
@@ -70,9 +70,19 @@ describe('while three years of entries are still loading', () => {
   it('reports a later page of logged dates as loading', async () => {
     const device = await createDevice({records});
 
-    expect(selectLoggedDates(device.getState(), 100)).toMatchObject({
+    expect(selectLoggedDates(device.getState(), 100, TEST_DATE)).toMatchObject({
       hasMore: true,
       isLoading: true,
+    });
+  });
+
+  it('lists the dates up to an early endDate without the later months', async () => {
+    const device = await createDevice({records});
+
+    expect(selectLoggedDates(device.getState(), 10, THREE_YEARS[2])).toEqual({
+      dates: THREE_YEARS.slice(0, 3).reverse(),
+      hasMore: false,
+      isLoading: false,
     });
   });
 

@@ -20,6 +20,9 @@ import type {RootState} from '../types';
 import {groupEntriesByDate, listLoggedDates} from './groupEntriesByDate';
 import {selectGuidanceMonths} from './guidanceMonths';
 
+const MIN_DATE = '0000-01-01';
+export const MAX_DATE = '9999-12-31';
+
 type Entry = ActivityEntry | PainEntry;
 type EntryCollectionName = 'activityEntries' | 'painEntries';
 
@@ -71,15 +74,18 @@ export const selectDayEntries = createSelector(
   }),
 );
 
-/** Adds whole months, newest first, until there are `minimumCount` dates. */
+/** Adds whole months, backwards from `endDate`, until there are `minimumCount` dates. */
 export const selectLoggedDates = createSelector(
   [
     selectActivityPartitions,
     selectPainPartitions,
     (_state: RootState, minimumCount: number) => minimumCount,
+    (_state: RootState, _minimumCount: number, endDate: string) => endDate,
   ],
-  (activities, pain, minimumCount): LoggedDates => {
-    const months = union(Object.keys(activities), Object.keys(pain));
+  (activities, pain, minimumCount, endDate): LoggedDates => {
+    const months = union(Object.keys(activities), Object.keys(pain)).filter(
+      month => month <= getMonth(endDate),
+    );
     const dates: string[] = [];
     for (const month of months.sort().reverse()) {
       const hasEnough = dates.length >= minimumCount;
@@ -90,7 +96,12 @@ export const selectLoggedDates = createSelector(
         listLoggedDates(activities[month]),
         listLoggedDates(pain[month]),
       );
-      dates.push(...monthDates.sort().reverse());
+      dates.push(
+        ...monthDates
+          .filter(date => date <= endDate)
+          .sort()
+          .reverse(),
+      );
     }
     return {dates, hasMore: false, isLoading: false};
   },
@@ -180,5 +191,5 @@ export const selectDiaryRange = createSelector(
 );
 
 export function selectFullDiary(state: RootState): DiaryRange {
-  return selectDiaryRange(state, '0000-01-01', '9999-12-31');
+  return selectDiaryRange(state, MIN_DATE, MAX_DATE);
 }
