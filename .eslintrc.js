@@ -1,6 +1,8 @@
 /** Each layer may import only the layers after it. */
 const LAYERS = ['navigation', 'screens', 'hooks', 'store', 'sync', 'api'];
 const BASE_DIRECTORIES = ['types', 'constants', 'utils'];
+const SCREEN_ACCESS_MESSAGE =
+  'Screens reach the store and the API through src/hooks/.';
 
 const NATIVE_ONLY_MODULES = [
   '@notifee/react-native',
@@ -44,6 +46,7 @@ const IMPORT_ZONES = [
     from: './src/native',
     message: 'Get adapters from useAdapters or from a parameter.',
   },
+  {target: './src/screens', from: './src/sync', message: SCREEN_ACCESS_MESSAGE},
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `./src/${layer}`,
     from: LAYERS.slice(0, index + 1).map(name => `./src/${name}`),
@@ -51,6 +54,20 @@ const IMPORT_ZONES = [
   })),
   allowImports('guidance', BASE_DIRECTORIES),
   allowImports('components', [...BASE_DIRECTORIES, 'assets', 'i18n', 'themes']),
+];
+
+const RESTRICTED_SYNTAX = [
+  {
+    selector:
+      'JSXOpeningElement[name.name=/Pressable$/] > JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
+    message:
+      'NativeWind drops a function-valued style on the phone. Use an active: class.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(Pressable|TextInput|Touchable.+)$/]:not(:has(JSXAttribute[name.name=/^(role|aria-label|aria-hidden|accessible)$/]))',
+    message: 'A control needs a role or an aria-label.',
+  },
 ];
 
 function restrictImports(paths, patterns = []) {
@@ -74,6 +91,9 @@ module.exports = {
     'import/no-duplicates': 'error',
     // A hint is for a control whose label does not already state its result.
     'react-native-a11y/has-accessibility-hint': 'off',
+    // Replaced by a RESTRICTED_SYNTAX entry: this rule recognises neither
+    // aria-label nor our Touchable, whose props type requires a label.
+    'react-native-a11y/has-valid-accessibility-descriptors': 'off',
   },
   overrides: [
     {
@@ -105,15 +125,7 @@ module.exports = {
           'navigator',
           'window',
         ],
-        'no-restricted-syntax': [
-          'error',
-          {
-            selector:
-              'JSXOpeningElement[name.name=/Pressable$/] > JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
-            message:
-              'NativeWind drops a function-valued style on the phone. Use an active: class.',
-          },
-        ],
+        'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
       },
     },
     {
@@ -132,14 +144,9 @@ module.exports = {
         [...ROOT_IMPORTS, ...NATIVE_ONLY_MODULES],
         [
           {
-            group: [
-              '**/../api/*',
-              '**/../store/*',
-              '**/../sync/*',
-              'react-redux',
-            ],
+            group: ['**/../api/*', '**/../store/*', 'react-redux'],
             allowTypeImports: true,
-            message: 'Screens reach the store and the API through src/hooks/.',
+            message: SCREEN_ACCESS_MESSAGE,
           },
         ],
       ),
