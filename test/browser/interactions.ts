@@ -1,0 +1,12 @@
+import {expect, type Page} from '@playwright/test';
+
+export function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', {name, exact: true}).tap();
+}
+
+export function expectHeading(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  return expect(page.getByRole('heading', {name, exact: true})).toBeVisible();
+}
