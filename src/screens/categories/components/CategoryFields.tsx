@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
+import {CategoryTile} from '../../../components/CategoryTile';
 import {FormTextField} from '../../../components/FormTextField';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {CATEGORY_TYPES} from '../../../constants/categories';
@@ -69,6 +70,11 @@ export function CategoryFields({
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
         enterKeyHint="done"
+        trailing={
+          <CategoryTile
+            category={{icon: iconField.value, colour: colourField.value}}
+          />
+        }
       />
       <FieldGroup label={t('form.type')}>
         <SegmentedControl

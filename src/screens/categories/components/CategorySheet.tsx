@@ -1,15 +1,11 @@
 import Archive from 'lucide-react-native/icons/archive';
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
-import {CategoryTile} from '../../../components/CategoryTile';
 import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Notice} from '../../../components/Notice';
-import {Sheet} from '../../../components/sheet/Sheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
 import {CATEGORY_COLOURS} from '../../../constants/categories';
 import {useIsCategoryInUse} from '../../../hooks/categories/useIsCategoryInUse';
@@ -17,6 +13,7 @@ import {useSubmission} from '../../../hooks/forms/useSubmission';
 import type {Category} from '../../../types/records';
 import {collapseWhitespace} from '../../../utils/collapseWhitespace';
 import {createRecordId} from '../../../utils/recordIds';
+import {EntrySheet} from '../../logging/components/EntrySheet';
 import type {CategoryFormValues} from '../categoryForm';
 import {useCategoryActions} from '../useCategoryActions';
 import type {CategoryWrite} from '../useCategoryActions';
@@ -42,67 +39,53 @@ export function CategorySheet({
   sheet,
   category,
 }: CategorySheetParams & {sheet: SheetControl}): ReactElement {
-  const {t} = useTranslation(['categories', 'common']);
+  const {t} = useTranslation('categories');
   const {saveCategory, archiveCategory, restoreCategory, deleteCategory} =
     useCategoryActions();
   const [defaultValues] = useState(() => category ?? createDefaultValues());
   const isInUse = useIsCategoryInUse(defaultValues.id);
   const {control, handleSubmit, formState} = useForm({defaultValues});
-  const [icon, colour] = useWatch({control, name: ['icon', 'colour']});
 
-  // Archive and Restore also submit the form, so that they keep unsaved edits.
-  const save = useSubmission((writeCategory: CategoryWrite) =>
-    handleSubmit(async values => {
+  function createSubmitHandler(
+    writeCategory: CategoryWrite,
+  ): () => Promise<void> {
+    return handleSubmit(async values => {
       await writeCategory({...values, name: collapseWhitespace(values.name)});
       sheet.close();
-    })(),
-  );
-  const deletion = useSubmission(async (savedCategory: Category) => {
+    });
+  }
+
+  async function handleDelete(savedCategory: Category): Promise<void> {
     await deleteCategory(savedCategory);
     sheet.close();
-  });
+  }
+
+  // Archive and Restore also submit the form, so that they keep unsaved edits.
+  const archiveToggle = useSubmission(
+    createSubmitHandler(category?.archived ? restoreCategory : archiveCategory),
+  );
 
   return (
-    <Sheet
+    <EntrySheet
       control={sheet}
       title={t(category ? 'form.editTitle' : 'create')}
-      leading={<CategoryTile category={{icon, colour}} />}
       hasUnsavedInput={formState.isDirty}
-      footer={
-        <>
-          <ErrorNotice message={save.errorMessage ?? deletion.errorMessage} />
-          <ButtonRow>
-            {category && !isInUse && (
-              <Button
-                variant="dangerTonal"
-                label={t('common:actions.delete')}
-                isBusy={deletion.isSubmitting}
-                onPress={() => deletion.submit(category)}
-              />
-            )}
-            {category && isInUse && (
-              <Button
-                variant="tonal"
-                label={t(category.archived ? 'form.restore' : 'form.archive')}
-                onPress={() =>
-                  save.submit(
-                    category.archived ? restoreCategory : archiveCategory,
-                  )
-                }
-              />
-            )}
-            <Button
-              label={t('common:actions.save')}
-              isBusy={save.isSubmitting}
-              onPress={() => save.submit(saveCategory)}
-            />
-          </ButtonRow>
-        </>
+      onSave={createSubmitHandler(saveCategory)}
+      onDelete={
+        category && !isInUse ? () => handleDelete(category) : undefined
       }>
       {category && isInUse && (
-        <Notice icon={Archive} tone="primary" message={t('form.inUse')} />
+        <Notice
+          icon={Archive}
+          message={t('form.inUse')}
+          action={{
+            label: t(category.archived ? 'form.restore' : 'form.archive'),
+            onPress: archiveToggle.submit,
+          }}
+        />
       )}
+      <ErrorNotice message={archiveToggle.errorMessage} />
       <CategoryFields control={control} />
-    </Sheet>
+    </EntrySheet>
   );
 }

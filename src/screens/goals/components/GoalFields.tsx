@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import type {Control} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -21,15 +21,19 @@ import type {GoalFormValues} from '../goalForm';
 
 export function GoalFields({
   control,
-}: {
-  control: Control<GoalFormValues>;
-}): ReactElement {
+  setValue,
+}: Pick<UseFormReturn<GoalFormValues>, 'control' | 'setValue'>): ReactElement {
   const {t} = useTranslation('goals');
   const {field: categoryField} = useController({
     control,
     name: 'categoryId',
     rules: {deps: 'minutes'},
   });
+
+  function clearCategory(): void {
+    setValue('minutes', '');
+    categoryField.onChange(null);
+  }
 
   function validateText(text: string): string | true {
     const length = countCodePoints(collapseWhitespace(text));
@@ -78,7 +82,7 @@ export function GoalFields({
           <TextButton
             label={t('form.clearCategory')}
             className="-mr-2"
-            onPress={() => categoryField.onChange(null)}
+            onPress={clearCategory}
           />
         )}
       </View>

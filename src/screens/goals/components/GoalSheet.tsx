@@ -3,18 +3,14 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
-import {ErrorNotice} from '../../../components/ErrorNotice';
-import {Sheet} from '../../../components/sheet/Sheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
 import {showToast} from '../../../components/toast/showToast';
 import {useUndoAction} from '../../../components/toast/useUndoAction';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 import {useGoals} from '../../../hooks/goals/useGoals';
 import {useRecordActions} from '../../../hooks/records/useRecordActions';
 import type {Goal} from '../../../types/records';
 import {createRecordId} from '../../../utils/recordIds';
+import {EntrySheet} from '../../logging/components/EntrySheet';
 import {createFormValues, parseFormValues} from '../goalForm';
 import type {GoalContent, GoalFormValues} from '../goalForm';
 import {getNextOrder} from '../goalOrder';
@@ -32,12 +28,12 @@ export function GoalSheet({
   goal,
   suggestion,
 }: GoalSheetParams & {sheet: SheetControl}): ReactElement {
-  const {t} = useTranslation(['goals', 'common']);
+  const {t} = useTranslation('goals');
   const goals = useGoals();
   const {saveRecord, deleteRecord} = useRecordActions();
   const createUndoAction = useUndoAction();
   const [id] = useState(() => goal?.id ?? createRecordId());
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit, setValue, formState} = useForm({
     defaultValues: createFormValues(goal ?? suggestion),
   });
 
@@ -57,35 +53,14 @@ export function GoalSheet({
     });
   }
 
-  const save = useSubmission(handleSubmit(saveGoal));
-  const deletion = useSubmission(deleteGoal);
-
   return (
-    <Sheet
+    <EntrySheet
       control={sheet}
       title={t(goal ? 'form.editTitle' : 'form.createTitle')}
       hasUnsavedInput={formState.isDirty}
-      footer={
-        <>
-          <ErrorNotice message={save.errorMessage ?? deletion.errorMessage} />
-          <ButtonRow>
-            {goal && (
-              <Button
-                variant="dangerTonal"
-                label={t('common:actions.delete')}
-                isBusy={deletion.isSubmitting}
-                onPress={() => deletion.submit(goal)}
-              />
-            )}
-            <Button
-              label={t('common:actions.save')}
-              isBusy={save.isSubmitting}
-              onPress={save.submit}
-            />
-          </ButtonRow>
-        </>
-      }>
-      <GoalFields control={control} />
-    </Sheet>
+      onSave={handleSubmit(saveGoal)}
+      onDelete={goal && (() => deleteGoal(goal))}>
+      <GoalFields control={control} setValue={setValue} />
+    </EntrySheet>
   );
 }
