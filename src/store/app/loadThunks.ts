@@ -31,6 +31,8 @@ function loadPartitions(
 function restoreSnapshot(): AppThunk<Promise<void>> {
   return (dispatch, _getState, {adapters, session, storageMutex}) =>
     storageMutex.runExclusive(async () => {
+      // A sync in flight relies on the history that the snapshot unloads.
+      session.abortRequests();
       const snapshot = await readSnapshot(adapters.storage);
       const hasSession = await session.restoreTokens();
       if (snapshot) {

@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, freeze, type PayloadAction} from '@reduxjs/toolkit';
 
 import {EMPTY_REPLICA, type Partition, type Replica} from '../../sync/replica';
 import type {CollectionName, SyncedRecord} from '../../types/records';
@@ -16,11 +16,13 @@ const replicaSlice = createSlice({
   name: 'replica',
   initialState: EMPTY_REPLICA,
   reducers: {
-    replicaChanged: (_state, action: PayloadAction<Replica>) => action.payload,
+    // A shallow freeze stops Immer's deep one, which is linear in the history.
+    replicaChanged: (_state, action: PayloadAction<Replica>) =>
+      freeze(action.payload),
     partitionsLoaded(state, action: PayloadAction<LoadedPartition[]>) {
       for (const {collection, name, partition} of action.payload) {
         Object.assign(state.collections[collection].partitions, {
-          [name]: partition,
+          [name]: freeze(partition),
         });
       }
     },
