@@ -19,6 +19,10 @@ export interface DiaryDay extends DaySummary {
   painEntries: PainEntry[];
 }
 
+export function isLoggedDay({meanPain, activeMinutes}: DaySummary): boolean {
+  return meanPain !== null || activeMinutes !== null;
+}
+
 /** Returns the local days that have at least one entry, oldest first. */
 export function listLoggedDays(diary: Diary): DiaryDay[] {
   const activityEntriesByDate = groupBy(

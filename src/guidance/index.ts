@@ -10,6 +10,7 @@ export {
 export {
   type DaySummary,
   type DiaryDay,
+  isLoggedDay,
   listCalendarDays,
   listLoggedDays,
   summarizeDays,
@@ -52,3 +53,15 @@ export {
   type PlanProgress,
 } from './plan/progress';
 export {sumActiveMinutes} from './records';
+export {getMean} from './statistics';
+export {buildCarerSummary, type CarerSummary} from './summary/carerSummary';
+export {
+  HARD_DAY_PAIN_LEVEL,
+  type PeriodStatistics,
+  type Statistic,
+} from './summary/periodStatistics';
+export {
+  getProgrammeProgress,
+  PROGRAMME_WEEK_COUNT,
+  type ProgrammeProgress,
+} from './summary/programmeProgress';
