@@ -1,7 +1,7 @@
 /** The user's edits to a plan. Every function returns blocks ordered by `start`. */
 import sortBy from 'lodash/sortBy';
 
-import type {Category, PlanBlock} from '../../types/records';
+import type {BlockReason, Category, PlanBlock} from '../../types/records';
 import {MINUTES_PER_DAY, parseTime, serializeTime} from '../../utils/dates';
 import {
   createReason,
@@ -81,6 +81,14 @@ function resolveOverlaps(
     : null;
 }
 
+/** Stated minutes describe the previous duration. A flare keeps its kind, so it is not halved again. */
+function getReasonAfterResize(reason: BlockReason | null): BlockReason | null {
+  if (reason?.kind === 'flare') {
+    return createReason('flare');
+  }
+  return reason?.minutes === null ? reason : null;
+}
+
 /** Returns null when a block would have to start after midnight. */
 export function changeBlock(
   blocks: readonly PlanBlock[],
@@ -92,10 +100,10 @@ export function changeBlock(
     throw new Error(`blockId ${blockId} is not in blocks`);
   }
   const {start = block.start, durationMin = block.durationMin} = change;
-  // A reason that states minutes describes the previous duration.
-  const isReasonStale =
-    durationMin !== block.durationMin && block.reason?.minutes !== null;
-  const reason = isReasonStale ? null : block.reason;
+  const reason =
+    durationMin === block.durationMin
+      ? block.reason
+      : getReasonAfterResize(block.reason);
   return resolveOverlaps(blocks, {...block, start, durationMin, reason});
 }
 

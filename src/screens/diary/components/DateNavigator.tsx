@@ -55,6 +55,7 @@ export function DateNavigator({
           onPress={() => onSelectDate(addDays(selectedDate, -DAYS_PER_WEEK))}
         />
         <Touchable
+          role="button"
           label={t('navigator.openPicker', {date: title})}
           aria-expanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
