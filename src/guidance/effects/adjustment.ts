@@ -18,6 +18,8 @@ import type {
 
 const COEFFICIENT_PENALTY = 0.5;
 const DAY_OFFSET_PENALTY = 1.25;
+/** Levels are whole numbers, so no fit is more precise than their rounding. */
+const ROUNDING_VARIANCE = 1 / 12;
 const DECAY_TIME_CONSTANT_MS = 4 * MS_PER_HOUR;
 /** After 6 time constants, 0.25% of an exposure remains. */
 const DECAY_CUTOFF_MS = 6 * DECAY_TIME_CONSTANT_MS;
@@ -88,7 +90,10 @@ function fitRidgeRegression(
   );
   const residuals = design.mmul(coefficients).sub(responseVector);
   const degreesOfFreedom = Math.max(1, response.length - shrinkage.trace());
-  const residualVariance = residuals.dot(residuals) / degreesOfFreedom;
+  const residualVariance = Math.max(
+    ROUNDING_VARIANCE,
+    residuals.dot(residuals) / degreesOfFreedom,
+  );
   const unitVariances = shrinkage.mmul(penalisedInverse).diag();
   return coefficients
     .getColumn(0)
