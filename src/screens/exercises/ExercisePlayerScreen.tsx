@@ -23,18 +23,20 @@ import {StepVisual} from './player/StepVisual';
 import {useHandsFreeCues} from './player/useHandsFreeCues';
 import {usePlayback} from './player/usePlayback';
 
-const MIN_WINDOW_HEIGHT_FOR_LARGE_TEXT = 660;
+/** Below this window height at the user's text size, the full layout would need scrolling. */
+const MIN_FULL_LAYOUT_HEIGHT = 660;
 
 function ExercisePlayer({exercise}: {exercise: Exercise}): ReactElement {
   const {t} = useTranslation('exercises');
   const navigation = useNavigation();
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const playback = usePlayback(exercise.stepTimings);
   useHandsFreeCues(exercise, playback);
 
   const {stepIndex} = playback;
   const stepCount = exercise.steps.length;
   const isFinished = playback.status === 'finished';
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const progress = joinDetails([
     t('player.stepPosition', {number: stepIndex + 1, count: stepCount}),
     t('player.timeLeft', {time: formatCountdown(playback.remainingSec)}),
@@ -53,16 +55,14 @@ function ExercisePlayer({exercise}: {exercise: Exercise}): ReactElement {
         <StepVisual exercise={exercise} playback={playback} />
         <View className="grow justify-center">
           <AppText
-            variant={
-              height >= MIN_WINDOW_HEIGHT_FOR_LARGE_TEXT ? 'lead' : 'body'
-            }
+            variant={isCompact ? 'body' : 'lead'}
             className="text-center">
             {isFinished
               ? t('player.finishedMessage')
               : exercise.steps[stepIndex]}
           </AppText>
         </View>
-        <PlayerControls playback={playback} />
+        <PlayerControls playback={playback} hasCaption={!isCompact} />
       </Card>
     </Screen>
   );

@@ -34,8 +34,7 @@ export function ExercisesScreen(): ReactElement {
   return (
     <ScreenFrame>
       <FlatList
-        className="px-3"
-        contentContainerStyle={{paddingBottom}}
+        contentContainerClassName="px-3"
         data={exercises?.filter(({kind}) => kind === selectedKind)}
         renderItem={({item}) => <ExerciseRow exercise={item} />}
         refreshControl={<RefreshControl {...refreshControlProps} />}
@@ -57,6 +56,7 @@ export function ExercisesScreen(): ReactElement {
             </View>
           </View>
         }
+        ListFooterComponent={<View style={{paddingBottom}} />}
         ListEmptyComponent={
           <Card className="mt-2.5">
             <LibraryStatus />

@@ -42,7 +42,7 @@ export function DoneFooter({
         <Button
           label={t('common:actions.done')}
           icon={Check}
-          variant={children ? 'tonal' : 'primary'}
+          variant={children ? 'surface' : 'primary'}
           isBusy={isSubmitting}
           onPress={submit}
         />

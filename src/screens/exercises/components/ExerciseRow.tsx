@@ -16,7 +16,7 @@ import {useSyncStatus} from '../../../hooks/sync/useSyncStatus';
 import {useAppTheme} from '../../../themes/appTheme';
 import type {Exercise} from '../../../types/exercises';
 import {useExerciseSubtitle} from '../useExerciseSubtitle';
-import {ExerciseThumbnail} from './ExerciseThumbnail';
+import {ExercisePicture} from './ExercisePicture';
 
 /** With less room than this at the user's text size, the text wraps below the picture. */
 const MIN_TEXT_WIDTH = 140;
@@ -35,7 +35,6 @@ export function ExerciseRow({exercise}: {exercise: Exercise}): ReactElement {
 
   return (
     <Touchable
-      role="button"
       label={compact([exercise.title, subtitle, doneLabel, videoLabel]).join(
         ', ',
       )}
@@ -44,7 +43,7 @@ export function ExerciseRow({exercise}: {exercise: Exercise}): ReactElement {
       }
       className="mt-2.5 flex-row flex-wrap items-center gap-3 rounded-card p-2.5"
       style={{backgroundColor: colors.surface}}>
-      <ExerciseThumbnail exercise={exercise} />
+      <ExercisePicture exercise={exercise} className="h-20 w-[100px]" />
       <View
         className="shrink grow flex-row items-center"
         style={{flexBasis: MIN_TEXT_WIDTH * fontScale}}>

@@ -66,7 +66,6 @@ export function ExerciseVideo({
   if (status === 'idle') {
     return (
       <Touchable
-        role="button"
         label={t('video.play')}
         onPress={() => setStatus('loading')}
         className={FRAME_CLASSES}

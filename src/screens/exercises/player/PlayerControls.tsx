@@ -13,7 +13,15 @@ import {ProgressRing} from '../../../components/ProgressRing';
 import {formatCountdown} from '../durations';
 import type {Playback} from './usePlayback';
 
-export function PlayerControls({playback}: {playback: Playback}): ReactElement {
+interface PlayerControlsProps {
+  playback: Playback;
+  hasCaption: boolean;
+}
+
+export function PlayerControls({
+  playback,
+  hasCaption,
+}: PlayerControlsProps): ReactElement {
   const {t} = useTranslation('exercises');
   const {
     status,
@@ -82,12 +90,14 @@ export function PlayerControls({playback}: {playback: Playback}): ReactElement {
           onPress={() => seekToStep(stepIndex + 1)}
         />
       </View>
-      <AppText
-        variant="secondary"
-        color="textSecondary"
-        className="text-center">
-        {caption}
-      </AppText>
+      {hasCaption && (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          className="text-center">
+          {caption}
+        </AppText>
+      )}
     </View>
   );
 }

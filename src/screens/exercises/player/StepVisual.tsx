@@ -25,7 +25,7 @@ export function StepVisual({
 
   return (
     <View
-      className="max-h-80 min-h-40 grow-[8]"
+      className="max-h-80 min-h-36 grow-[8]"
       onLayout={event => setSize(event.nativeEvent.layout)}>
       <View className="absolute inset-0 items-center justify-center">
         {breathingPace && playback.status !== 'finished' ? (
