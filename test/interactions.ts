@@ -4,10 +4,17 @@ import {advanceTime} from './render';
 
 const DOUBLE_TAP_INTERVAL_MS = 80;
 
-/** Presses a button and renders the result of its asynchronous handler. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(screen.getByRole('button', {name}));
+/** Presses a control and renders the result of its asynchronous handler. */
+export async function pressControl(
+  name: string | RegExp,
+  role: string,
+): Promise<void> {
+  await fireEvent.press(screen.getByRole(role, {name}));
   await advanceTime(0);
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl(name, 'button');
 }
 
 export async function doubleTapButton(name: string | RegExp): Promise<void> {

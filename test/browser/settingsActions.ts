@@ -16,7 +16,7 @@ export async function openSettings(
 
 export async function addReminder(page: Page, time: string): Promise<void> {
   await openSettings(page, 'Add a reminder');
-  await tapButton(page, /choose an exact time/);
+  await tapButton(page, /tap for an exact time/);
   await page.getByLabel('Reminder time').fill(time);
   await tapButton(page, 'Save');
 }

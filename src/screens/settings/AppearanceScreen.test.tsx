@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../test/pressControl';
+import {pressControl} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {BASE_COLORS} from '../../themes/palettes';
 import {AppearanceScreen} from './AppearanceScreen';

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildPainEntry} from '../../../test/factories';
-import {pressControl} from '../../../test/pressControl';
+import {pressButton} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {requestAccountDeletion} from '../../api/account/accountService';
 import {DeleteAccountScreen} from './DeleteAccountScreen';
@@ -14,7 +14,7 @@ async function submitConfirmation(text: string) {
     screen.getByLabelText('Type DELETE to confirm'),
     text,
   );
-  await pressControl('Delete my account');
+  await pressButton('Delete my account');
 }
 
 it.each(['', 'DELET', 'delete'])('rejects the confirmation %j', async text => {
@@ -35,7 +35,7 @@ it('offers the export first', async () => {
     records: {painEntries: [buildPainEntry()]},
   });
 
-  await pressControl('Export my data');
+  await pressButton('Export my data');
 
   expect(adapters.sharing.sharedFiles).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../test/pressControl';
+import {pressButton} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {putPassword} from '../../api/account/accountService';
 import {AppError} from '../../utils/errors';
@@ -11,7 +11,7 @@ jest.mock('../../api/account/accountService');
 async function submitPassword(password: string) {
   const {navigationActions} = await renderScreen(PasswordScreen);
   await fireEvent.changeText(screen.getByLabelText('New password'), password);
-  await pressControl('Save password');
+  await pressButton('Save password');
   return navigationActions;
 }
 

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 
 import {version} from '../../../package.json';
 import {buildPainEntry} from '../../../test/factories';
-import {pressControl} from '../../../test/pressControl';
+import {pressButton} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {saveRecords} from '../../store/records/thunks';
 import {SettingsScreen} from './SettingsScreen';
@@ -26,7 +26,7 @@ it.each([
 ])('navigates from the row "%s" to %s', async (label, routeName) => {
   const {navigationActions} = await renderScreen(SettingsScreen);
 
-  await pressControl(label);
+  await pressButton(label);
 
   expect(navigationActions).toMatchObject([{payload: {name: routeName}}]);
 });
@@ -41,7 +41,7 @@ describe('export', () => {
   it('shares a dated CSV file without deleted entries', async () => {
     const {adapters} = await renderScreen(SettingsScreen, {records});
 
-    await pressControl('Export my data');
+    await pressButton('Export my data');
 
     expect(adapters.sharing.sharedFiles).toEqual([
       {
@@ -56,7 +56,7 @@ describe('export', () => {
   it('explains an empty diary instead of sharing a file', async () => {
     const {adapters} = await renderScreen(SettingsScreen);
 
-    await pressControl('Export my data');
+    await pressButton('Export my data');
 
     expect(screen.getByText(/nothing to export/)).toBeOnTheScreen();
     expect(adapters.sharing.sharedFiles).toEqual([]);
@@ -68,7 +68,7 @@ describe('export', () => {
       .spyOn(adapters.sharing, 'shareFile')
       .mockRejectedValue(new Error('failure'));
 
-    await pressControl('Export my data');
+    await pressButton('Export my data');
 
     expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
   });
@@ -83,7 +83,7 @@ describe('sign-out', () => {
       ),
     );
 
-    await pressControl('Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       /^2 changes have not synced/,
@@ -93,8 +93,8 @@ describe('sign-out', () => {
   it('keeps the session when it is cancelled', async () => {
     const {adapters} = await renderScreen(SettingsScreen);
 
-    await pressControl('Sign out');
-    await pressControl('Cancel');
+    await pressButton('Sign out');
+    await pressButton('Cancel');
 
     expect(await adapters.tokenStorage.readTokens()).not.toBeNull();
   });

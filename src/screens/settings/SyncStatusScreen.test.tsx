@@ -8,7 +8,7 @@ import {
   buildPlan,
   buildReminder,
 } from '../../../test/factories';
-import {pressControl} from '../../../test/pressControl';
+import {pressButton} from '../../../test/interactions';
 import {advanceTime, renderScreen} from '../../../test/render';
 import {TEST_USER} from '../../../test/store/seedDevice';
 import {fetchAccount, patchAccount} from '../../api/account/accountService';
@@ -100,17 +100,17 @@ it('clears a failed item that the server accepts on Retry', async () => {
   await renderRefusedRecord('painEntries', entry);
   mockPushResult('painEntries', entry.id, null);
 
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(screen.getByText('Up to date')).toBeOnTheScreen();
 });
 
 it('discards a failed item only after a confirmation', async () => {
   await renderRefusedRecord('painEntries', buildPainEntry({level: 6}));
-  await pressControl('Discard');
+  await pressButton('Discard');
   expect(screen.getByText('Pain 6 out of 10')).toBeOnTheScreen();
 
-  await pressControl('Discard change');
+  await pressButton('Discard change');
 
   expect(screen.queryByText('Pain 6 out of 10')).toBeNull();
 });
@@ -123,7 +123,7 @@ it.each([
   async (collection, record) => {
     await renderRefusedRecord(collection, record);
 
-    await pressControl('Edit');
+    await pressButton('Edit');
 
     expect(screen.getByDisplayValue('Stiff')).toBeOnTheScreen();
   },
@@ -139,7 +139,7 @@ it.each([
   async (collection, record, payload) => {
     const navigationActions = await renderRefusedRecord(collection, record);
 
-    await pressControl('Edit');
+    await pressButton('Edit');
 
     expect(navigationActions).toMatchObject([{payload}]);
   },

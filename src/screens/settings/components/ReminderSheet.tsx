@@ -80,6 +80,7 @@ export function ReminderSheet({
       control={sheet}
       title={t(reminder ? 'reminders.editTitle' : 'reminders.newTitle')}
       subtitle={t('reminders.repeat')}
+      hasUnsavedInput={fieldState.isDirty}
       action={
         reminder && (
           <IconButton

@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestAdapters} from '../../../../test/adapters/createTestAdapters';
 import type {FakeReminderScheduler} from '../../../../test/adapters/fakeReminderScheduler';
 import {buildReminder} from '../../../../test/factories';
-import {pressControl} from '../../../../test/pressControl';
+import {pressButton, pressControl} from '../../../../test/interactions';
 import {advanceTime, renderScreen} from '../../../../test/render';
 import {useReminderLifecycle} from '../../../hooks/reminders/useReminderLifecycle';
 import {RemindersCard} from './RemindersCard';
@@ -38,10 +38,10 @@ it('requests the permission only when the first reminder is saved', async () => 
   const {scheduler, listTimes} = await renderReminders([], {
     permission: 'undetermined',
   });
-  await pressControl('Add a reminder');
+  await pressButton('Add a reminder');
   expect(scheduler.permission).toBe('undetermined');
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(listTimes()).toEqual(['09:00']);
 });
@@ -49,16 +49,16 @@ it('requests the permission only when the first reminder is saved', async () => 
 it('suggests a time that has no reminder yet', async () => {
   const {listTimes} = await renderReminders(['09:00']);
 
-  await pressControl('Add a reminder');
-  await pressControl('Save');
+  await pressButton('Add a reminder');
+  await pressButton('Save');
 
   expect(listTimes()).toEqual(['09:00', '14:00']);
 });
 
 it('reschedules a reminder to the picked time', async () => {
   const {listTimes} = await renderReminders(['09:00']);
-  await pressControl('Change the 9:00 reminder');
-  await pressControl('9:00, choose an exact time');
+  await pressButton('Change the 9:00 reminder');
+  await pressButton('9:00, tap for an exact time');
 
   await fireEvent(
     screen.getByLabelText('Reminder time'),
@@ -66,27 +66,27 @@ it('reschedules a reminder to the picked time', async () => {
     new Date('2025-01-15T07:42Z'),
   );
   await advanceTime(0);
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(listTimes()).toEqual(['07:42']);
 });
 
 it('steps backwards across midnight', async () => {
   const {listTimes} = await renderReminders(['00:00']);
-  await pressControl('Change the 0:00 reminder');
+  await pressButton('Change the 0:00 reminder');
 
-  await pressControl('15 minutes earlier');
-  await pressControl('Save');
+  await pressButton('15 minutes earlier');
+  await pressButton('Save');
 
   expect(listTimes()).toEqual(['23:45']);
 });
 
 it('rejects a duplicate time inline', async () => {
   await renderReminders(['09:00']);
-  await pressControl('Add a reminder');
+  await pressButton('Add a reminder');
 
   await pressControl('Morning', 'radio');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     /already have a reminder at 9:00/,
@@ -95,10 +95,10 @@ it('rejects a duplicate time inline', async () => {
 
 it('keeps the sheet open with an error when the save fails', async () => {
   const {adapters, listTimes} = await renderReminders([]);
-  await pressControl('Add a reminder');
+  await pressButton('Add a reminder');
   adapters.storage.failOnce('write');
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/be saved on this phone/);
   expect(listTimes()).toEqual([]);
@@ -114,11 +114,11 @@ it('cancels a reminder that is switched off', async () => {
 
 it('restores a deleted reminder with Undo', async () => {
   const {listTimes} = await renderReminders(['09:00']);
-  await pressControl('Change the 9:00 reminder');
-  await pressControl('Delete reminder');
+  await pressButton('Change the 9:00 reminder');
+  await pressButton('Delete reminder');
   expect(listTimes()).toEqual([]);
 
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   expect(listTimes()).toEqual(['09:00']);
 });
@@ -140,7 +140,7 @@ it('requests the permission for reminders from another device', async () => {
     permission: 'undetermined',
   });
 
-  await pressControl('Allow notifications');
+  await pressButton('Allow notifications');
 
   expect(listTimes()).toEqual(['09:00']);
 });
@@ -152,7 +152,7 @@ it.each([
   const {scheduler} = await renderReminders(['09:00'], schedulerState);
   const openSettings = jest.spyOn(scheduler, method);
 
-  await pressControl(label);
+  await pressButton(label);
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });

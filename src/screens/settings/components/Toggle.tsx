@@ -6,6 +6,7 @@ import {Touchable} from '../../../components/Touchable';
 import {useAppTheme} from '../../../themes/appTheme';
 
 const THUMB_TRANSLATION = 20;
+const DISABLED_OPACITY = 0.4;
 const ANIMATION_DURATION_MS = 150;
 
 interface ToggleProps {
@@ -23,7 +24,6 @@ export function Toggle({
   onChange,
 }: ToggleProps): ReactElement {
   const {colors} = useAppTheme();
-  const offColor = disabled ? colors.divider : colors.outline;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -44,7 +44,10 @@ export function Toggle({
       className="-mr-2 rounded-full p-2">
       <View
         className="h-8 w-[52px] items-start rounded-full p-1"
-        style={{backgroundColor: isOn ? colors.primary : offColor}}>
+        style={{
+          backgroundColor: isOn ? colors.primary : colors.outline,
+          opacity: disabled ? DISABLED_OPACITY : undefined,
+        }}>
         <Animated.View style={thumbStyle}>
           <View
             className="h-6 w-6 rounded-full"

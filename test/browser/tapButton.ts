@@ -1,5 +1,0 @@
-import type {Page} from '@playwright/test';
-
-export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).tap();
-}
