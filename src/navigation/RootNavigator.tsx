@@ -6,9 +6,9 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {useAppStage} from '../hooks/app/useAppStage';
 import {CategoriesScreen} from '../screens/categories/CategoriesScreen';
-import {LaunchScreen as InsightEvidenceScreen} from '../screens/startup/LaunchScreen';
-import {LaunchScreen as InsightsScreen} from '../screens/startup/LaunchScreen';
-import {LaunchScreen as SummaryScreen} from '../screens/startup/LaunchScreen';
+import {InsightEvidenceScreen} from '../screens/diary/InsightEvidenceScreen';
+import {InsightsScreen} from '../screens/diary/InsightsScreen';
+import {SummaryScreen} from '../screens/diary/SummaryScreen';
 import {DisclaimerConsentScreen} from '../screens/eligibility/DisclaimerConsentScreen';
 import {EligibilityScreen} from '../screens/eligibility/EligibilityScreen';
 import {NotSuitableScreen} from '../screens/eligibility/NotSuitableScreen';

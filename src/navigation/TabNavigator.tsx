@@ -3,7 +3,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 
 import {useReminderLifecycle} from '../hooks/reminders/useReminderLifecycle';
-import {LaunchScreen as DiaryScreen} from '../screens/startup/LaunchScreen';
+import {DiaryScreen} from '../screens/diary/DiaryScreen';
 import {ExercisesScreen} from '../screens/exercises/ExercisesScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {TodayScreen} from '../screens/today/TodayScreen';
