@@ -2,8 +2,9 @@
 
 import sqlite3
 from collections.abc import Iterator, Mapping, Sequence
-from contextlib import contextmanager
+from contextlib import contextmanager, nullcontext
 from datetime import UTC, datetime
+from threading import Lock
 from typing import Annotated
 from uuid import uuid4
 
@@ -48,6 +49,10 @@ class Base(DeclarativeBase):
 
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
 
+# SQLite's busy handler polls and keeps no order, so under load a thread could wait until
+# busy_timeout while later ones wrote. This lock queues the writers of one process.
+_sqlite_write_lock = Lock()
+
 
 def generate_id() -> str:
     return str(uuid4())
@@ -57,7 +62,7 @@ def init_database(app: Flask) -> None:
     db.init_app(app)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     with app.app_context():
-        if db.engine.dialect.name == "sqlite":
+        if _is_sqlite():
             event.listen(db.engine, "connect", _configure_sqlite_connection)
             event.listen(db.engine, "begin", _begin_sqlite_transaction)
 
@@ -70,7 +75,7 @@ def begin_write() -> Iterator[None]:
     database's write lock throughout; on PostgreSQL the block locks rows with `with_for_update`.
     """
     db.session.close()
-    with db.session.begin():
+    with _sqlite_write_lock if _is_sqlite() else nullcontext(), db.session.begin():
         db.session.connection(execution_options={"is_write": True})
         yield
 
@@ -80,11 +85,14 @@ def upsert_rows(model: type[Base], rows: Sequence[Mapping[str, object]]) -> None
     if not rows:
         return
     table = Base.metadata.tables[model.__tablename__]
-    is_sqlite = db.engine.dialect.name == "sqlite"
-    insert = sqlite.insert(table) if is_sqlite else postgresql.insert(table)
+    insert = sqlite.insert(table) if _is_sqlite() else postgresql.insert(table)
     new_values = {column.name: column for column in insert.excluded if not column.primary_key}
     upsert = insert.on_conflict_do_update(index_elements=table.primary_key, set_=new_values)
     db.session.execute(upsert, rows)
+
+
+def _is_sqlite() -> bool:
+    return db.engine.dialect.name == "sqlite"
 
 
 def _configure_sqlite_connection(

@@ -1,12 +1,28 @@
 """Paged reads of the records written after a server timestamp."""
 
-from sqlalchemy import select, union_all
+from sqlalchemy import bindparam, select, union_all
 
 from evenday.account.models import UserRow
 from evenday.database import db
 from evenday.sync.collections import COLLECTIONS, JsonObject
 
 PAGE_SIZE = 1000
+
+# Selects the server timestamp of a full page's last record, and no row for a partial page.
+PAGE_END_QUERY = (
+    union_all(
+        *(
+            select(collection.model.server_timestamp).where(
+                collection.model.user_id == bindparam("user_id"),
+                collection.model.server_timestamp.between(bindparam("first"), bindparam("last")),
+            )
+            for collection in COLLECTIONS
+        )
+    )
+    .order_by("server_timestamp")
+    .offset(PAGE_SIZE - 1)
+    .limit(1)
+)
 
 
 def pull_records(user_id: str, since: int) -> JsonObject:
@@ -20,23 +36,9 @@ def pull_records(user_id: str, since: int) -> JsonObject:
     if since >= last_timestamp:
         return {**page, "nextSince": last_timestamp, "hasMore": False}
 
-    page_end = _find_page_end(user_id, since, last_timestamp)
+    parameters = {"user_id": user_id, "first": since + 1, "last": last_timestamp}
+    page_end = db.session.scalar(PAGE_END_QUERY, parameters) or last_timestamp
     for collection in COLLECTIONS:
         is_in_page = collection.model.server_timestamp.between(since + 1, page_end)
         page[collection.name] = collection.read_records(user_id, is_in_page)
     return {**page, "nextSince": page_end, "hasMore": page_end < last_timestamp}
-
-
-def _find_page_end(user_id: str, since: int, last_timestamp: int) -> int:
-    """Return the server timestamp of the last record in the page that follows `since`."""
-    models = [collection.model for collection in COLLECTIONS]
-    timestamps = union_all(
-        *(
-            select(model.server_timestamp).where(
-                model.user_id == user_id, model.server_timestamp.between(since + 1, last_timestamp)
-            )
-            for model in models
-        )
-    )
-    query = timestamps.order_by("server_timestamp").offset(PAGE_SIZE - 1).limit(1)
-    return db.session.scalar(query) or last_timestamp
