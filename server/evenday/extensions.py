@@ -5,8 +5,6 @@ from flask_socketio import SocketIO
 
 from evenday.mail import VerifiedMail
 
-MAX_SOCKET_MESSAGE_BYTES = 4096
-
 limiter = Limiter(get_remote_address)
 mail = VerifiedMail()
 socketio = SocketIO()
@@ -20,7 +18,6 @@ def init_extensions(app: Flask) -> None:
         async_mode="threading",
         transports=["websocket"],
         message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
-        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         # An empty list turns CORS handling off: sockets authenticate by token, never by cookie.
         cors_allowed_origins=[],
     )

@@ -1,7 +1,6 @@
 """WSGI middleware. It wraps Socket.IO too, whose requests never reach Flask's request hooks."""
 
 from collections.abc import Iterable
-from threading import BoundedSemaphore
 from typing import Protocol, cast
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
@@ -10,6 +9,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from evenday.config import Settings
 from evenday.errors import ApiError, format_http_error
+from evenday.socket_limits import limit_sockets
 
 HSTS_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
 
@@ -21,30 +21,12 @@ class _WrappableApp(Protocol):
 
 
 def init_middleware(app: Flask, settings: Settings) -> None:
-    wsgi_app = _limit_sockets(app.wsgi_app, settings.max_sockets)
+    wsgi_app = limit_sockets(app.wsgi_app, settings.max_sockets)
     app.after_request(_set_default_cache_control)
     if settings.env == "production":
         wsgi_app = ProxyFix(_require_https(wsgi_app), x_for=settings.proxy_count, x_proto=1)
         app.after_request(_set_hsts)
     cast(_WrappableApp, app).wsgi_app = wsgi_app
-
-
-def _limit_sockets(wsgi_app: WSGIApplication, max_sockets: int) -> WSGIApplication:
-    """Refuse sockets beyond `max_sockets`. A socket's WSGI call lasts until it closes."""
-    semaphore = BoundedSemaphore(max_sockets)
-
-    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        if not environ["PATH_INFO"].startswith("/socket.io"):
-            return wsgi_app(environ, start_response)
-        if not semaphore.acquire(blocking=False):
-            error = ApiError(503, "too_many_sockets", f"{max_sockets} sockets are already open.")
-            return format_http_error(error)(environ, start_response)
-        try:
-            return wsgi_app(environ, start_response)
-        finally:
-            semaphore.release()
-
-    return handle_request
 
 
 def _require_https(wsgi_app: WSGIApplication) -> WSGIApplication:

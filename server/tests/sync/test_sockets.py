@@ -3,9 +3,10 @@ from datetime import timedelta
 
 import pytest
 import requests
-from websocket import WebSocketBadStatusException
+from websocket import ABNF, WebSocketBadStatusException, WebSocketConnectionClosedException
 
 from evenday.extensions import socketio
+from evenday.socket_limits import MAX_RECEIVED_BYTES
 from tests.support.api import OTHER_EMAIL
 from tests.support.database import read_tables
 from tests.support.processes import wait_until
@@ -118,3 +119,12 @@ def test_closed_socket_no_longer_counts_towards_the_limit(device, start_server):
     wait_until(lambda: requests.get(f"{server.url}/socket.io/").status_code != 503)
 
     assert open_socket(server.url, device.access_token).connected
+
+
+def test_socket_is_closed_before_an_oversized_message_ends(device, start_server):
+    socket = open_socket(start_server().url, device.access_token)
+
+    socket.send_frame(ABNF.create_frame("x" * MAX_RECEIVED_BYTES, ABNF.OPCODE_TEXT, fin=0))
+
+    with pytest.raises((WebSocketConnectionClosedException, ConnectionResetError)):
+        socket.recv()
