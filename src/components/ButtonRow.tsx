@@ -5,11 +5,15 @@ import {View} from 'react-native';
 /** Lays buttons out side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({children}: PropsWithChildren): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="-m-[5px] flex-row flex-wrap">
       {Children.map(
         children,
         child =>
-          child && <View className="min-w-[46%] max-w-full grow">{child}</View>,
+          child && (
+            <View className="min-w-[49.9%] max-w-full grow p-[5px]">
+              {child}
+            </View>
+          ),
       )}
     </View>
   );

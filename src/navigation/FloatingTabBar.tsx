@@ -64,7 +64,7 @@ export function FloatingTabBar({
                 });
                 navigation.navigate(routeName);
               }}
-              className="min-h-[52px] min-w-[20%] grow items-center justify-center gap-0.5 rounded-full"
+              className="min-h-[52px] flex-1 items-center justify-center gap-0.5 rounded-full"
               style={{
                 backgroundColor: isSelected
                   ? colors.primaryContainer

@@ -63,6 +63,7 @@ export function Sheet({
   return (
     <Modal
       isVisible={control.isOpen && isFirstInQueue}
+      aria-label={headerProps.title}
       onBackButtonPress={requestDismissal}
       onModalWillHide={Keyboard.dismiss}
       onModalHide={control.handleHidden}

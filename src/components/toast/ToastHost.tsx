@@ -27,7 +27,7 @@ function ToastCard({
   return (
     <View className="w-full max-w-[600px] px-3">
       <View
-        className="min-h-button flex-row flex-wrap items-center justify-end rounded-card pl-3.5 pr-2"
+        className="min-h-button flex-row flex-wrap content-center items-center justify-end rounded-card pl-3.5 pr-2"
         style={[shadows.floating, {backgroundColor: colors.inverseSurface}]}>
         <View
           accessible

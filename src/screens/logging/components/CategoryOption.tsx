@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Touchable} from '../../../components/Touchable';
@@ -23,24 +24,26 @@ export function CategoryOption({
 }: CategoryOptionProps): ReactElement {
   const {colors} = useAppTheme();
   return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      className="min-h-[72px] min-w-[31%] max-w-full grow items-center justify-center gap-1 rounded-field border-2 p-1"
-      style={{
-        backgroundColor: isSelected
-          ? colors.primaryContainer
-          : colors.surfaceVariant,
-        borderColor: isSelected ? colors.primary : colors.surfaceVariant,
-      }}>
-      <Icon size={24} color={iconColor} />
-      <AppText
-        variant={isSelected ? 'secondaryLabel' : 'secondary'}
-        className="max-w-full text-center">
-        {label}
-      </AppText>
-    </Touchable>
+    <View className="min-w-[33.3%] max-w-full grow p-1">
+      <Touchable
+        role={isSelected === undefined ? 'button' : 'radio'}
+        label={label}
+        aria-checked={isSelected}
+        onPress={onPress}
+        className="min-h-[72px] grow items-center justify-center gap-1 rounded-field border-2 p-1"
+        style={{
+          backgroundColor: isSelected
+            ? colors.primaryContainer
+            : colors.surfaceVariant,
+          borderColor: isSelected ? colors.primary : colors.surfaceVariant,
+        }}>
+        <Icon size={24} color={iconColor} />
+        <AppText
+          variant={isSelected ? 'secondaryLabel' : 'secondary'}
+          className="max-w-full text-center">
+          {label}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }

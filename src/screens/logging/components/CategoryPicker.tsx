@@ -48,7 +48,7 @@ export function CategoryPicker({
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap gap-2">
+      <View className="-m-1 flex-row flex-wrap">
         {options.slice(0, optionLimit).map(category => (
           <CategoryOption
             key={category.id}

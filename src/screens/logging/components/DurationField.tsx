@@ -75,7 +75,7 @@ export function DurationField({
           label: t('duration.increase'),
           onPress: () => setStepCount(Math.floor(stepCount) + 1),
         }}>
-        <View className="flex-row items-center gap-1 pr-2">
+        <View className="flex-row items-center gap-1">
           <TextInput
             accessibilityLabel={t('duration.minutes')}
             value={value}

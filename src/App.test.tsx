@@ -1,0 +1,45 @@
+import {screen} from '@testing-library/react-native';
+
+import {createTestAdapters} from '../test/adapters/createTestAdapters';
+import {buildPainEntry} from '../test/factories';
+import {pressButton} from '../test/interactions';
+import {pressSheetButton, typeText} from '../test/loggingSteps';
+import {renderApp} from '../test/render';
+import {seedDevice} from '../test/store/seedDevice';
+
+async function launchWithFailedRead() {
+  const adapters = createTestAdapters();
+  await seedDevice(adapters, {
+    records: {painEntries: [buildPainEntry({level: 4})]},
+  });
+  adapters.storage.failOnce('read');
+  await renderApp({adapters, isSeeded: false});
+}
+
+test('a fresh install opens on Welcome', async () => {
+  await renderApp({isSeeded: false});
+  expect(
+    screen.getByRole('button', {name: 'E-mail me a code'}),
+  ).toBeOnTheScreen();
+});
+
+test('a failed storage read shows an error instead of an empty diary', async () => {
+  await launchWithFailedRead();
+  expect(screen.getByText('We couldn’t open your diary')).toBeOnTheScreen();
+});
+
+test('Retry after a failed storage read shows the entries', async () => {
+  await launchWithFailedRead();
+  await pressButton('Retry');
+  expect(await screen.findByText('Moderate pain')).toBeOnTheScreen();
+});
+
+test('an offline save shows the sync notice', async () => {
+  await renderApp();
+  await pressSheetButton('Log pain');
+  await typeText('Pain level', '4');
+  await pressSheetButton('Save');
+  expect(
+    screen.getByText(/saved on this phone and will sync later/),
+  ).toBeOnTheScreen();
+});
