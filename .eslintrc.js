@@ -65,8 +65,8 @@ const RESTRICTED_SYNTAX = [
   },
   {
     selector:
-      'JSXOpeningElement[name.name=/^(Pressable|TextInput|Touchable.+)$/]:not(:has(JSXAttribute[name.name=/^(role|aria-label|aria-hidden|accessible)$/]))',
-    message: 'A control needs a role or an aria-label.',
+      'JSXOpeningElement[name.name=/^(Pressable|TextInput|Touchable.+)$/]:not(:has(JSXAttribute[name.name=/^(role|aria-label|aria-hidden|accessibilityLabel)$/]))',
+    message: 'A control needs a role or a label.',
   },
 ];
 
@@ -97,7 +97,9 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.mts', '*.ts', '*.tsx'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/ban-ts-comment': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
