@@ -69,7 +69,8 @@ export async function createDisplay(page: Page): Promise<Display> {
       await setLargeText(page, hasLargeText);
       await page.waitForTimeout(TRANSITION_DELAY_MS);
 
-      if (fitsContent) {
+      // A sheet's backdrop keeps the height that the window had when it opened.
+      if (fitsContent && (await page.getByRole('dialog').count()) === 0) {
         const height = viewport.height + (await measureOverflowHeight(page));
         await page.setViewportSize({
           ...viewport,
