@@ -3,7 +3,7 @@ const {withNativeWind} = require('nativewind/metro');
 
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines EVENDAY_API_URL, so a cached transform holds for one value.
-  cacheVersion: `apiUrl=${process.env.EVENDAY_API_URL}`,
+  cacheVersion: `EVENDAY_API_URL=${process.env.EVENDAY_API_URL}`,
   resolver: {blockList: /[/\\]\.venv[/\\]/},
 });
 

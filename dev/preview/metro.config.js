@@ -4,6 +4,7 @@ const path = require('node:path');
 const projectRoot = path.resolve(__dirname, '../..');
 
 module.exports = mergeConfig(getDefaultConfig(projectRoot), {
+  cacheVersion: 'preview',
   // Build errors reach the caller or the browser, so Metro's own log adds nothing.
   reporter: {update() {}},
   resolver: {
