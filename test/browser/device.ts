@@ -51,7 +51,7 @@ export async function seedBrowserStorage(
 
 /** Like airplane mode: the API is unreachable, but the app can still be launched. */
 export async function goOffline(page: Page): Promise<void> {
-  await page.route(
+  await page.context().route(
     ({pathname}) => pathname === '/' || pathname.startsWith('/preview/'),
     async route => route.fulfill({response: await route.fetch()}),
   );

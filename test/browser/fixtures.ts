@@ -53,6 +53,11 @@ async function prepareContext(
   await context.clock.install({time: now});
 }
 
+/** A route handler that is still running would fail the test when `context` closes. */
+function removeRoutes(context: BrowserContext): Promise<void> {
+  return context.unrouteAll({behavior: 'ignoreErrors'});
+}
+
 export const test = serverTest.extend<Fixtures>({
   now: [TEST_NOW, {option: true}],
   email: ({}, provide) =>
@@ -65,6 +70,7 @@ export const test = serverTest.extend<Fixtures>({
   context: async ({context, now, pageErrors}, provide) => {
     await prepareContext(context, now, pageErrors);
     await provide(context);
+    await removeRoutes(context);
   },
   readCode: ({server, email}, provide) =>
     provide(() => readMailedCode(server, email)),
@@ -109,6 +115,7 @@ export const test = serverTest.extend<Fixtures>({
       await page.goto('/');
       return page;
     });
+    await removeRoutes(context);
     await context.close();
   },
 });

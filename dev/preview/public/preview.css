@@ -27,6 +27,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A multiline TextInput grows with its content, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* A system text size of 200%. Scale-capped text stops at 130%, as on a phone. */
 html.large-text {
   font-size: 200%;
