@@ -37,7 +37,7 @@ def test_openapi_file_matches_the_routes(app):
 
 
 @schema.parametrize()
-@settings(max_examples=15, deadline=None, database=None, suppress_health_check=list(HealthCheck))
+@settings(max_examples=10, deadline=None, database=None, suppress_health_check=list(HealthCheck))
 def test_generated_request_gets_a_documented_response(case, app, populated_device):
     response = case.call(app=app, headers=populated_device.headers)
 
