@@ -2,7 +2,8 @@ import json
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, settings
+from hypothesis import HealthCheck, given, settings, strategies
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
 
@@ -12,7 +13,18 @@ from tests.support.records import build_diary
 SPEC_PATH = SERVER_DIRECTORY / "openapi.json"
 HIGH_LIMIT = "100000 per minute"
 
-schema = schemathesis.openapi.from_path(SPEC_PATH, config=schemathesis.Config(seed=1))
+# Schemathesis's own parametrize gives every operation the same test id, so xdist would run one.
+OPERATIONS = [
+    result.ok() for result in schemathesis.openapi.from_path(SPEC_PATH).get_all_operations()
+]
+
+
+def build_case_strategy(operation):
+    """Generate valid requests, and invalid ones too if `operation` has input to invalidate."""
+    valid_cases = operation.as_strategy(GenerationMode.POSITIVE)
+    if not (operation.body or operation.query):
+        return valid_cases
+    return valid_cases | operation.as_strategy(GenerationMode.NEGATIVE)
 
 
 @pytest.fixture
@@ -36,9 +48,12 @@ def test_openapi_file_matches_the_routes(app):
         assert json.loads(SPEC_PATH.read_text()) == app.spec
 
 
-@schema.parametrize()
-@settings(max_examples=10, deadline=None, database=None, suppress_health_check=list(HealthCheck))
-def test_generated_request_gets_a_documented_response(case, app, populated_device):
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+@settings(max_examples=40, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+@given(data=strategies.data())
+def test_generated_request_gets_a_documented_response(app, populated_device, operation, data):
+    case = data.draw(build_case_strategy(operation))
+
     response = case.call(app=app, headers=populated_device.headers)
 
     case.validate_response(
