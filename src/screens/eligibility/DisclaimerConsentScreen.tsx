@@ -6,12 +6,13 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CheckboxRow} from '../../components/CheckboxRow';
-import {EmptyState} from '../../components/EmptyState';
 import {ErrorNotice} from '../../components/ErrorNotice';
 import {IconTile} from '../../components/IconTile';
+import {Illustration} from '../../components/illustrations/Illustration';
 import {ListRow} from '../../components/ListRow';
 import {useOnboarding} from '../../hooks/account/useOnboarding';
 import {useSubmission} from '../../hooks/forms/useSubmission';
@@ -52,11 +53,13 @@ export function DisclaimerConsentScreen(): ReactElement {
         </>
       }>
       <Card>
-        <EmptyState
-          illustration="sunrise"
-          title={t('consent.disclaimerTitle')}
-          message={t('common:disclaimer')}
-        />
+        <Illustration name="sunrise" height={96} />
+        <View className="gap-1">
+          <AppText variant="heading" role="heading">
+            {t('consent.disclaimerTitle')}
+          </AppText>
+          <AppText color="textSecondary">{t('common:disclaimer')}</AppText>
+        </View>
         <CheckboxRow
           label={t('consent.accept')}
           isChecked={field.value}

@@ -1,7 +1,8 @@
+import {Fragment} from 'react';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Divider} from 'react-native-paper';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -52,12 +53,13 @@ export function EligibilityScreen(): ReactElement {
           />
         </>
       }>
-      <Card>
-        <View className="gap-5">
-          {QUESTIONS.map(({key}) => (
-            <QuestionField key={key} control={control} name={key} />
-          ))}
-        </View>
+      <Card isList>
+        {QUESTIONS.map(({key}, index) => (
+          <Fragment key={key}>
+            {index > 0 && <Divider />}
+            <QuestionField control={control} name={key} />
+          </Fragment>
+        ))}
       </Card>
       <Card isList>
         <SignOutRow />

@@ -26,11 +26,7 @@ export function NotSuitableScreen(): ReactElement {
         <Card>
           <Illustration name="care" height={156} />
           <View className="gap-2 pb-1">
-            <AppText
-              variant="headline"
-              role="heading"
-              isScaleCapped
-              className="px-4 text-center">
+            <AppText variant="headline" role="heading" className="text-center">
               {t('notSuitable.title')}
             </AppText>
             <AppText color="textSecondary" className="text-center">

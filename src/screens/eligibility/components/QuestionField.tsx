@@ -6,7 +6,8 @@ import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {FieldError} from '../../../components/FieldError';
-import {SegmentedControl} from '../../../components/SegmentedControl';
+import {Touchable} from '../../../components/Touchable';
+import {useAppTheme} from '../../../themes/appTheme';
 import {hasDisqualifyingAnswer} from '../eligibility';
 import type {Answers, QuestionKey} from '../eligibility';
 
@@ -20,6 +21,7 @@ export function QuestionField({
   name,
 }: QuestionFieldProps): ReactElement {
   const {t} = useTranslation('eligibility');
+  const {colors} = useAppTheme();
   const {field, fieldState} = useController({
     control,
     name,
@@ -34,17 +36,42 @@ export function QuestionField({
   const question = t(`questions.${name}`);
 
   return (
-    <View className="gap-2">
-      <AppText variant="label">{question}</AppText>
-      <SegmentedControl
-        label={question}
-        options={[
-          {value: true, label: t('yes')},
-          {value: false, label: t('no')},
-        ]}
-        value={field.value ?? null}
-        onChange={field.onChange}
-      />
+    <View className="gap-1.5 py-3.5">
+      {/* The answers wrap below the question on a narrow screen or with large text. */}
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <AppText variant="label" className="grow-[100] basis-44">
+          {question}
+        </AppText>
+        <View
+          role="radiogroup"
+          aria-label={question}
+          className="grow flex-row gap-1.5">
+          {[true, false].map(answer => {
+            const label = t(answer ? 'yes' : 'no');
+            const isSelected = answer === field.value;
+            return (
+              <Touchable
+                key={label}
+                role="radio"
+                label={label}
+                aria-checked={isSelected}
+                onPress={() => field.onChange(answer)}
+                className="min-h-button min-w-16 grow items-center justify-center rounded-field px-4"
+                style={{
+                  backgroundColor: isSelected
+                    ? colors.primary
+                    : colors.surfaceVariant,
+                }}>
+                <AppText
+                  variant="label"
+                  color={isSelected ? 'onPrimary' : 'text'}>
+                  {label}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
       <FieldError message={fieldState.error?.message} />
     </View>
   );

@@ -57,7 +57,7 @@ export function CodeField({
             </View>
           ))}
         </View>
-        {/* iOS delivers no touches to a view whose opacity is 0.01 or less. */}
+        {/* Only the text is transparent: iOS delivers no touches to a view with opacity 0. */}
         <TextInput
           ref={ref}
           accessibilityLabel={t('code.label', {length: CODE_LENGTH})}
@@ -69,7 +69,7 @@ export function CodeField({
           autoComplete="one-time-code"
           keyboardAppearance={isDark ? 'dark' : 'light'}
           autoFocus
-          className="absolute inset-0 text-[1px] opacity-[0.02] outline-none"
+          className="absolute inset-0 text-[1px] text-transparent outline-none"
         />
       </View>
       <FieldError message={errorMessage} />
