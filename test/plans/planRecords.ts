@@ -1,4 +1,5 @@
 /** A small diary in which gardening is a trigger, and a plan for `TEST_DATE`. */
+import {STARTER_CATEGORIES} from '../../src/constants/categories';
 import type {Plan, RecordSet} from '../../src/types/records';
 import {addDays, listDates} from '../../src/utils/dates';
 import {getPlanId} from '../../src/utils/recordIds';
@@ -17,9 +18,15 @@ type DiaryRecords = Pick<
   'categories' | 'activityEntries' | 'painEntries'
 >;
 
-export const walking = buildCategory({name: 'Walking', type: 'light'});
-export const gardening = buildCategory({name: 'Gardening', type: 'demanding'});
-export const rest = buildCategory({name: 'Rest', type: 'rest'});
+export const walking = buildCategory({
+  ...STARTER_CATEGORIES.walking,
+  name: 'Walking',
+});
+export const gardening = buildCategory({
+  ...STARTER_CATEGORIES.gardening,
+  name: 'Gardening',
+});
+export const rest = buildCategory({...STARTER_CATEGORIES.rest, name: 'Rest'});
 
 export const walkingBlock = buildPlanBlock({
   categoryId: walking.id,

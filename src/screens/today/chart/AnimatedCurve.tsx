@@ -11,7 +11,11 @@ import {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 
 import {useAppTheme} from '../../../themes/appTheme';
 import {PLOT_BOTTOM} from './chartScale';
-import {serializeAreaPath, serializeLinePath} from './curvePath';
+import {
+  parseCoordinates,
+  serializeAreaPath,
+  serializeLinePath,
+} from './curvePath';
 import {getMarkStyles} from './markStyles';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -22,24 +26,20 @@ const TIMING = {
   reduceMotion: ReduceMotion.System,
 };
 
-export function AnimatedCurve({
-  coordinates,
-}: {
-  coordinates: number[];
-}): ReactElement {
+export function AnimatedCurve({path}: {path: string}): ReactElement {
   const {colors} = useAppTheme();
   const gradientId = useId();
-  const animatedCoordinates = useSharedValue(coordinates);
+  const coordinates = useSharedValue(parseCoordinates(path));
 
   useEffect(() => {
-    animatedCoordinates.set(withTiming(coordinates, TIMING));
-  }, [animatedCoordinates, coordinates]);
+    coordinates.set(withTiming(parseCoordinates(path), TIMING));
+  }, [coordinates, path]);
 
   const lineProps = useAnimatedProps(() => ({
-    d: serializeLinePath(animatedCoordinates.get()),
+    d: serializeLinePath(coordinates.get()),
   }));
   const areaProps = useAnimatedProps(() => ({
-    d: serializeAreaPath(animatedCoordinates.get(), PLOT_BOTTOM),
+    d: serializeAreaPath(coordinates.get(), PLOT_BOTTOM),
   }));
 
   return (

@@ -71,7 +71,7 @@ export function ChartAxes({scale, nowMinute}: ChartAxesProps): ReactElement {
       <Line
         x1={nowX}
         x2={nowX}
-        y1={PLOT_TOP + 19}
+        y1={PLOT_TOP - 5}
         y2={PLOT_BOTTOM}
         stroke={colors.textSecondary}
         strokeDasharray="2 3"
@@ -83,7 +83,7 @@ export function ChartAxes({scale, nowMinute}: ChartAxesProps): ReactElement {
           PLOT_LEFT + NOW_LABEL_INSET,
           scale.plotRight - NOW_LABEL_INSET,
         )}
-        y={PLOT_TOP + 14}>
+        y={PLOT_TOP - 9}>
         {t('chart.now')}
       </Text>
     </>

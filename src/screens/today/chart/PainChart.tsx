@@ -19,7 +19,7 @@ import {AnimatedCurve} from './AnimatedCurve';
 import {BlockMarks} from './BlockMarks';
 import {ChartAxes} from './ChartAxes';
 import {CHART_HEIGHT, createChartScale, getX, getY} from './chartScale';
-import {getCurveCoordinates, serializeLinePath} from './curvePath';
+import {createCurvePath} from './curvePath';
 import {describeCurve} from './describeCurve';
 import {getMarkStyles, LOGGED_POINT_RADIUS} from './markStyles';
 
@@ -73,11 +73,11 @@ export function PainChart({
           {savedCurve && (
             <Path
               testID="saved-curve"
-              d={serializeLinePath(getCurveCoordinates(savedCurve, scale))}
+              d={createCurvePath(savedCurve, scale)}
               {...markStyles.saved}
             />
           )}
-          <AnimatedCurve coordinates={getCurveCoordinates(curve, scale)} />
+          <AnimatedCurve path={createCurvePath(curve, scale)} />
           {loggedPoints.map(({id, minuteOfDay, level}) => (
             <Circle
               key={id}

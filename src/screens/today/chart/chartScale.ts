@@ -3,10 +3,10 @@ import range from 'lodash/range';
 import {MAX_PAIN_LEVEL} from '../../../constants/limits';
 import {MINUTES_PER_HOUR} from '../../../utils/dates';
 
-export const CHART_HEIGHT = 140;
+export const CHART_HEIGHT = 146;
 export const PLOT_LEFT = 24;
-export const PLOT_TOP = 8;
-export const PLOT_BOTTOM = 106;
+export const PLOT_TOP = 20;
+export const PLOT_BOTTOM = 112;
 
 const PLOT_RIGHT_MARGIN = 6;
 const DEFAULT_START_MINUTE = 7 * MINUTES_PER_HOUR;

@@ -8,7 +8,8 @@ import {
   PLOT_TOP,
 } from './chartScale';
 import {
-  getCurveCoordinates,
+  createCurvePath,
+  parseCoordinates,
   serializeAreaPath,
   serializeLinePath,
 } from './curvePath';
@@ -25,8 +26,9 @@ const steepCurve = [
   {minuteOfDay: 1440, level: 10},
 ];
 
-describe('getCurveCoordinates', () => {
-  const points = chunk(getCurveCoordinates(steepCurve, scale), 2);
+describe('createCurvePath', () => {
+  const path = createCurvePath(steepCurve, scale);
+  const points = chunk(parseCoordinates(path), 2);
 
   test('spans the plot from the first level to the last', () => {
     expect(points[0]).toEqual([PLOT_LEFT, getY(0)]);
@@ -40,16 +42,16 @@ describe('getCurveCoordinates', () => {
     expect(Math.max(...yValues)).toBe(PLOT_BOTTOM);
   });
 
-  test('returns a start point and three points for each segment', () => {
+  test('has a start point and three points for each segment', () => {
     expect(points.length % 3).toBe(1);
   });
 
   test('returns the same number of coordinates for any curve and scale', () => {
     const widerScale = createChartScale(500, [10, 1500]);
 
-    expect(getCurveCoordinates(flatCurve, widerScale)).toHaveLength(
-      2 * points.length,
-    );
+    expect(
+      parseCoordinates(createCurvePath(flatCurve, widerScale)),
+    ).toHaveLength(2 * points.length);
   });
 });
 

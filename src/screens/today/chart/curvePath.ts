@@ -11,13 +11,13 @@ import {type ChartScale, getX, getY} from './chartScale';
 const SEGMENT_COUNT = 72;
 
 /**
- * Returns the start point and the cubic Bézier control points of `curve` as
- * x, y pairs. Their number is constant, so any two results can be interpolated.
+ * Returns SVG path data of one move and `SEGMENT_COUNT` cubic segments. The
+ * constant count lets any two paths be interpolated.
  */
-export function getCurveCoordinates(
+export function createCurvePath(
   curve: readonly PainPoint[],
   scale: ChartScale,
-): number[] {
+): string {
   const step = (scale.endMinute - scale.startMinute) / SEGMENT_COUNT;
   // An open spline needs one sample beyond each end of the plot.
   const sampleMinutes = range(-1, SEGMENT_COUNT + 2).map(
@@ -27,7 +27,12 @@ export function getCurveCoordinates(
     .x(minuteOfDay => getX(scale, minuteOfDay))
     .y(minuteOfDay => getY(getExpectedLevel(curve, minuteOfDay)))
     .curve(curveBasisOpen)(sampleMinutes);
-  return path?.slice(1).split(/[C,]/).map(Number) ?? [];
+  return path ?? '';
+}
+
+/** Returns the x, y pairs of a path from `createCurvePath`. */
+export function parseCoordinates(path: string): number[] {
+  return path.slice(1).split(/[C,]/).map(Number);
 }
 
 export function serializeLinePath(coordinates: readonly number[]): string {

@@ -40,7 +40,7 @@ export function EntriesCard({
     return isBaselineComplete ? (
       <Card title={t('entries.title')} subtitle={t('entries.emptyWithPlan')} />
     ) : (
-      <Card>
+      <Card title={t('entries.title')}>
         <EmptyState
           illustration="diary"
           title={t('entries.empty')}

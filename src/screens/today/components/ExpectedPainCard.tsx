@@ -1,7 +1,8 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Info from 'lucide-react-native/icons/info';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
@@ -35,10 +36,12 @@ export function ExpectedPainCard({
             onPress={() => explanationSheet.open({})}
           />
         }>
-        <PainChart dayPlan={dayPlan} />
+        <View className="-mt-2">
+          <PainChart dayPlan={dayPlan} />
+        </View>
         {isCurveFlat(curve) && (
           <Notice
-            icon={Hourglass}
+            icon={Lightbulb}
             message={t(
               `curve.flatReasons.${getFlatCurveReason(blocks, effects)}`,
             )}

@@ -38,13 +38,12 @@ export function GoalProgressRow({
   }
 
   const isReached = minutes >= target;
+  const Icon = isReached ? Check : Target;
   return (
     <ListRow
       leading={
         <ProgressRing fraction={minutes / target} diameter={44} strokeWidth={6}>
-          {isReached && (
-            <Check size={18} strokeWidth={3} color={colors.primary} />
-          )}
+          <Icon size={18} color={colors.primary} />
         </ProgressRing>
       }
       title={text}

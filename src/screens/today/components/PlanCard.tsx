@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
+import {Notice} from '../../../components/Notice';
 import {useSheet} from '../../../components/sheet/useSheet';
 import {TextButton} from '../../../components/TextButton';
 import {getPlanProgress} from '../../../guidance';
@@ -30,6 +32,9 @@ export function PlanCard({dayPlan, onOpenFlare}: PlanCardProps): ReactElement {
     dayPlan.status === 'draft' && doneMinutes === 0
       ? t('plan.draft', {count: totalMinutes})
       : t('plan.progress', {doneMinutes, totalMinutes});
+  const isFinished =
+    dayPlan.blocks.length > 0 &&
+    dayPlan.blocks.every(block => block.status !== 'planned');
 
   return (
     <>
@@ -46,6 +51,13 @@ export function PlanCard({dayPlan, onOpenFlare}: PlanCardProps): ReactElement {
             illustration="goal"
             title={t('plan.emptyTitle')}
             message={t('plan.emptyMessage')}
+          />
+        )}
+        {isFinished && (
+          <Notice
+            tone="reliever"
+            icon={CircleCheck}
+            message={t('plan.finished')}
           />
         )}
         <Button

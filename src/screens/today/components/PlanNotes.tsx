@@ -19,13 +19,16 @@ interface NoteProps {
   dayPlan: DayPlan;
 }
 
-/** Shown when a block of the draft had already ended at mount. */
+/** Shown when most blocks of the draft had already ended at mount. */
 export function LateStartNote({dayPlan}: NoteProps): ReactElement | null {
   const {t} = useTranslation('today');
   const nowMinute = getDeviceMinuteOfDay(useNow());
+  const endedBlocks = dayPlan.blocks.filter(
+    block => getEndMinute(block) <= nowMinute,
+  );
   const [isVisible, setIsVisible] = useState(
     dayPlan.status === 'draft' &&
-      dayPlan.blocks.some(block => getEndMinute(block) <= nowMinute),
+      endedBlocks.length > dayPlan.blocks.length / 2,
   );
 
   return isVisible ? (
