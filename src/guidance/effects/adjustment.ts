@@ -79,14 +79,13 @@ function fitRidgeRegression(
   penalties: number[],
   response: number[],
 ): number[] {
-  const transposedDesign = new Matrix(columns);
-  const design = transposedDesign.transpose();
+  const design = new Matrix(columns).transpose();
   const responseVector = Matrix.columnVector(response);
-  const gram = transposedDesign.mmul(design);
+  const gram = design.gram();
   const penalisedInverse = inverse(Matrix.diag(penalties).add(gram));
   const shrinkage = penalisedInverse.mmul(gram);
   const coefficients = penalisedInverse.mmul(
-    transposedDesign.mmul(responseVector),
+    design.transposeMultiply(responseVector),
   );
   const residuals = design.mmul(coefficients).sub(responseVector);
   const degreesOfFreedom = Math.max(1, response.length - shrinkage.trace());

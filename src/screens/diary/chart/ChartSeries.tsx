@@ -32,20 +32,19 @@ const DENSE_SLOT_WIDTH = 5;
 interface ChartSeriesProps {
   days: readonly DaySummary[];
   plotWidth: number;
-  onSelectDate?: (date: string) => void;
 }
 
 /** The pain line layered over the bars of active minutes. */
 export const ChartSeries = memo(function ChartSeriesContent({
   days,
   plotWidth,
-  onSelectDate,
 }: ChartSeriesProps): ReactElement {
   const {colors, isDark} = useAppTheme();
   const rows = days.map(day => ({...day}));
   const barFrame = getBarChartFrame(plotWidth);
   const lineFrame = getLineChartFrame(plotWidth, days.length);
-  const barOpacity = isDark ? 0.4 : 0.6;
+  const isDense = plotWidth / days.length < DENSE_SLOT_WIDTH;
+  const barOpacity = isDark || isDense ? 0.42 : 0.6;
   const isWeek = days.length <= DAYS_PER_WEEK;
 
   function renderDot({
@@ -89,8 +88,7 @@ export const ChartSeries = memo(function ChartSeriesContent({
             {
               yKey: 'meanPain',
               color: colors.primary,
-              strokeWidth:
-                plotWidth / days.length < DENSE_SLOT_WIDTH ? 1.75 : 2.5,
+              strokeWidth: isDense ? 1.75 : 2.5,
             },
           ]}
           yDomain={[MIN_PAIN_LEVEL, MAX_PAIN_LEVEL]}
@@ -98,13 +96,6 @@ export const ChartSeries = memo(function ChartSeriesContent({
           height={lineFrame.height}
           curve="monotone"
           renderDot={renderDot}
-          activeDot={false}
-          interaction={
-            onSelectDate && {
-              mode: 'tap',
-              onSelect: ({index}) => onSelectDate(days[index].date),
-            }
-          }
         />
       </View>
     </>

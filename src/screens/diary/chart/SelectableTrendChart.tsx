@@ -7,6 +7,7 @@ import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
+import {Touchable} from '../../../components/Touchable';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {type DaySummary, isLoggedDay} from '../../../guidance';
 import {useAppTheme} from '../../../themes/appTheme';
@@ -26,12 +27,16 @@ function findSelectedIndex(
   return candidates.find(index => index >= 0) ?? days.length - 1;
 }
 
+interface SelectableTrendChartProps {
+  days: readonly DaySummary[];
+  onOpenDate: (date: string) => void;
+}
+
 /** Shows the values of one day, chosen by a tap on the chart or with two buttons. */
 export function SelectableTrendChart({
   days,
-}: {
-  days: readonly DaySummary[];
-}): ReactElement {
+  onOpenDate,
+}: SelectableTrendChartProps): ReactElement {
   const {t} = useTranslation('diary');
   const {colors} = useAppTheme();
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -56,8 +61,15 @@ export function SelectableTrendChart({
           disabled={selectedIndex === 0}
           onPress={() => setChosenDate(days[selectedIndex - 1].date)}
         />
-        <View accessible testID="chart-selection" className="flex-1 py-1">
-          <AppText variant="secondaryLabel" className="text-center">
+        <Touchable
+          role="button"
+          label={t('chart.openDay', {date: dateLabel, values: valuesLabel})}
+          onPress={() => onOpenDate(days[selectedIndex].date)}
+          className="min-h-target flex-1 justify-center rounded-tile py-1">
+          <AppText
+            variant="secondaryLabel"
+            color="primary"
+            className="text-center">
             {dateLabel}
           </AppText>
           <AppText
@@ -66,7 +78,7 @@ export function SelectableTrendChart({
             className="text-center">
             {valuesLabel}
           </AppText>
-        </View>
+        </Touchable>
         <IconButton
           label={t('chart.nextDay')}
           icon={ChevronRight}

@@ -29,7 +29,7 @@ export const DayCard = memo(function DayCardContent({
       <Card
         title={title}
         subtitle={describeDay(day, t)}
-        className="mt-2.5"
+
         action={
           date < today && (
             <IconButton

@@ -65,7 +65,7 @@ export function DiaryList({
         data={listedDates}
         keyExtractor={date => date}
         renderItem={({item}) => (
-          <View className="px-3">
+          <View className="px-3 pt-2.5">
             <DayCard date={item} today={today} />
           </View>
         )}
@@ -84,11 +84,13 @@ export function DiaryList({
               }>
               <DiaryOverview />
             </View>
-            <SelectedDayCard
-              selectedDate={selectedDate}
-              today={today}
-              onSelectDate={selectDate}
-            />
+            <View testID="selected-day">
+              <SelectedDayCard
+                selectedDate={selectedDate}
+                today={today}
+                onSelectDate={selectDate}
+              />
+            </View>
           </View>
         }
         ListFooterComponent={

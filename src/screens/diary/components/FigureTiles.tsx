@@ -19,9 +19,7 @@ export function FigureTiles({
           accessible
           className="min-w-[30%] max-w-full grow rounded-field p-2.5"
           style={{backgroundColor: colors.surfaceVariant}}>
-          <AppText variant="headline" isScaleCapped>
-            {value ?? '–'}
-          </AppText>
+          <AppText variant="headline">{value ?? '–'}</AppText>
           <AppText variant="secondary">{label}</AppText>
           {comparison && (
             <AppText variant="secondary" color="textSecondary">

@@ -31,11 +31,11 @@ export function EffectRow({effect}: {effect: Effect}): ReactElement | null {
     <ListRow
       title={category.name}
       subtitle={details.join('\n')}
-      accessibilityLabel={[
+      accessibilityLabel={compact([
         category.name,
-        t(`classifications.${classification}`),
+        isConclusive(effect) && t(`classifications.${classification}`),
         ...details,
-      ].join(', ')}
+      ]).join(', ')}
       leading={<CategoryTile category={category} />}
       badge={
         isConclusive(effect) && (

@@ -26,7 +26,7 @@ export function EvidenceCards({
   effect,
   category,
 }: EvidenceCardsProps): ReactElement {
-  const {t} = useTranslation('diary');
+  const {t} = useTranslation(['diary', 'common']);
   const confounder = useCategory(effect.confounderCategoryId ?? null);
   const {classification, evidence, effectPerHour, sampleCount} = effect;
   if (
@@ -49,7 +49,9 @@ export function EvidenceCards({
     {label: t('evidence.perHour'), value: formatEffect(effectPerHour)},
     {
       label: t('evidence.meanDuration'),
-      value: evidence.meanDurationMin.toFixed(0),
+      value: t('common:minutesShort', {
+        count: Math.round(evidence.meanDurationMin),
+      }),
     },
   ];
 

@@ -1,0 +1,93 @@
+import {expect, test} from '../browser/captureFixtures';
+import {goOffline} from '../browser/device';
+import {tapButton} from '../browser/interactions';
+import {buildTriggerDiary} from '../diary/buildTriggerDiary';
+import {openDiary} from '../diary/diaryPage';
+import {buildGoal} from '../factories';
+
+test.describe('twelve weeks', () => {
+  test.beforeEach(async ({page, launchSignedIn}) => {
+    await launchSignedIn({demoDiary: 'twelveWeeks'});
+    await openDiary(page);
+    await expect(
+      page.getByRole('button', {name: /^Gardening, Trigger, \+/}),
+    ).toBeVisible();
+  });
+
+  test('chart', async ({page, captureState}) => {
+    await captureState('30-days', ['small', 'largeText', 'full']);
+    await page.getByRole('radio', {name: '7 days'}).tap();
+    await captureState('7-days', ['small']);
+    await page.getByRole('radio', {name: '84 days'}).tap();
+    await page.getByTestId('trend-plot').tap();
+    await captureState('84-days', ['small']);
+  });
+
+  test('days', async ({page, captureState}) => {
+    await tapButton(page, /show entries$/);
+    await captureState('past-day');
+    const addButton = page.getByRole('button', {
+      name: /to Saturday 10 January$/,
+    });
+    await addButton.tap();
+    await addButton.evaluate(button =>
+      button.scrollIntoView({block: 'center'}),
+    );
+    await captureState('add-to-past-day');
+  });
+
+  test('insights', async ({page, captureState}) => {
+    await tapButton(page, 'See all');
+    await captureState('insights', ['small', 'full']);
+    await tapButton(page, /^Gardening, Trigger/);
+    await captureState('evidence-trigger', ['small', 'largeText']);
+  });
+
+  test('evidence', async ({page, captureState}) => {
+    await tapButton(page, 'See all');
+    for (const [stateName, rowName] of [
+      ['reliever', /^Walking, /],
+      ['inconclusive', /^Rest, /],
+      ['neutral', /^Cooking, /],
+      ['insufficient-data', /^Socialising, /],
+    ] as const) {
+      await tapButton(page, rowName);
+      await captureState(`evidence-${stateName}`);
+      await tapButton(page, 'Back');
+    }
+  });
+
+  test('summary', async ({page, captureState}) => {
+    await tapButton(page, 'Prepare summary');
+    await captureState('summary', ['small', 'largeText', 'full']);
+  });
+});
+
+test('empty', async ({page, launchSignedIn, captureState}) => {
+  await launchSignedIn();
+  await openDiary(page);
+  await captureState('empty', ['small']);
+});
+
+test('baseline', async ({page, launchSignedIn, captureState}) => {
+  await launchSignedIn({demoDiary: 'day3'});
+  await openDiary(page);
+  await goOffline(page);
+  await captureState('baseline-offline');
+  await tapButton(page, 'Prepare summary');
+  await captureState('summary-too-little-data');
+});
+
+test('longest content', async ({page, launchSignedIn, captureState}) => {
+  const diary = buildTriggerDiary('Digging and weeding the allotment border');
+  const goal = buildGoal({
+    text: 'Get the whole allotment ready for spring without needing two days on the sofa afterwards, and enjoy a cup of tea there',
+    categoryId: diary.categories[0].id,
+    targetMinutesPerDay: 30,
+  });
+  await launchSignedIn({records: {...diary, goals: [goal]}});
+  await openDiary(page);
+  await captureState('longest-content');
+  await tapButton(page, 'Prepare summary');
+  await captureState('summary-longest-content', ['full']);
+});
