@@ -93,9 +93,6 @@ export function requeueFailedRecord<Item>(
   id: string,
 ): Collection<Item> {
   const item = collection.queue[id];
-  if (!item?.error) {
-    return collection;
-  }
   return {
     ...collection,
     queue: {...collection.queue, [id]: {...item, error: null}},
@@ -108,9 +105,6 @@ export function revertFailedRecord<Item extends SyncedRecord>(
   id: string,
 ): Collection<Item> {
   const item = collection.queue[id];
-  if (!item?.error) {
-    return collection;
-  }
   return {
     partitions: item.serverRecord
       ? putRecords(collection.partitions, [item.serverRecord])

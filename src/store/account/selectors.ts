@@ -19,7 +19,7 @@ export function selectStoredAccount(state: RootState): StoredAccount {
   return state.account.stored;
 }
 
-/** Throws if the store belongs to no user. */
+/** For thunks only: it throws after a wipe, when a mounted component renders once more. */
 export function selectUserId(state: RootState): string {
   return selectStoredAccount(state).user.id;
 }

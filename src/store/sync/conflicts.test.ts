@@ -6,6 +6,7 @@ import {
   buildGoal,
   buildPainEntry,
   buildPlan,
+  buildPlanBlock,
   TEST_DATE,
 } from '../../../test/factories';
 import {
@@ -20,6 +21,8 @@ import {setUpServer} from '../../../test/store/setUpServer';
 import {listDates} from '../../utils/dates';
 import {createStarterCategories} from '../categories/thunks';
 import {selectFullDiary} from '../entries/selectors';
+import {completeBlock} from '../plans/editThunks';
+import {selectPlanBlocks} from '../plans/selectors';
 import {selectCategories, selectGoals, selectPlan} from '../records/selectors';
 import {
   deleteRecord,
@@ -93,6 +96,30 @@ it('keeps an edited plan when another device later generates and closes it', asy
   await syncDevices(first, second);
 
   expect(selectPlan(second.getState(), TEST_DATE)?.status).toBe('active');
+});
+
+it('shows both blocks as done when two devices each complete one', async () => {
+  const category = buildCategory();
+  const blocks = ['09:00', '10:00'].map(start =>
+    buildPlanBlock({categoryId: category.id, start}),
+  );
+  await first.dispatch(
+    saveRecords({categories: [category], plans: [buildPlan({blocks})]}),
+  );
+  await syncDevices(first, second);
+  await first.dispatch(
+    completeBlock(TEST_DATE, {blockId: blocks[0].id, effort: 2}),
+  );
+  await second.dispatch(
+    completeBlock(TEST_DATE, {blockId: blocks[1].id, effort: 2}),
+  );
+
+  await syncDevices(first, second, first);
+
+  expect(selectPlanBlocks(first.getState(), TEST_DATE)).toMatchObject([
+    {status: 'done'},
+    {status: 'done'},
+  ]);
 });
 
 it('restores a deleted category as archived when another device logged it', async () => {

@@ -16,7 +16,8 @@ function resolveFailedItem(
     await dispatch(
       updateReplica(({collections}) => ({
         collections: createCollections(name =>
-          name === collection
+          // A pull or an edit can have resolved the item in the meantime.
+          name === collection && collections[name].queue[record.id]?.error
             ? resolve(collections[name], record.id)
             : collections[name],
         ),

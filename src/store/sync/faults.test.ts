@@ -185,6 +185,17 @@ describe('a refused record', () => {
     expect(getStatus()).toMatchObject({pendingCount: 1, failedCount: 0});
   });
 
+  it('is not discarded once it has been edited', async () => {
+    await saveLevel(INVALID_LEVEL);
+    await syncDevices(device);
+    const [staleItem] = getFailedItems();
+    await saveLevel(10);
+
+    await device.dispatch(discardFailedItem(staleItem));
+
+    expect(getLocalEntries()).toMatchObject([{level: 10}]);
+  });
+
   it('is removed by a discard if the server never had it', async () => {
     await saveLevel(INVALID_LEVEL);
     await syncDevices(device);
