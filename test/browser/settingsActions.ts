@@ -22,6 +22,7 @@ export async function addReminder(page: Page, time: string): Promise<void> {
 }
 
 export async function confirmDeletion(page: Page): Promise<void> {
+  await tapButton(page, 'Continue to delete');
   await page
     .getByRole('textbox', {name: 'Type DELETE to confirm'})
     .fill('DELETE');

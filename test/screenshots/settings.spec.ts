@@ -69,7 +69,8 @@ test('sync status', async ({page, captureState}) => {
 
 test('failed sync item', async ({page, captureState}) => {
   await logRefusedEntry(page);
-  await expect(page.getByText('Pain logged')).toBeHidden();
+  await expect(page.getByText('Pain logged')).toBeVisible();
+  await page.clock.fastForward('01:00');
   await openSettings(page, /^Sync,/);
   await captureState('syncFailed', ['small', 'largeText']);
 
@@ -99,10 +100,12 @@ test('delete account', async ({page, captureState}) => {
   await openSettings(page, 'Delete account');
   await captureState('deleteAccount', ['small', 'largeText']);
 
+  await tapButton(page, 'Continue to delete');
   await tapButton(page, 'Delete my account');
   await captureState('deleteAccountInvalid');
 
+  await tapButton(page, 'Close');
   await goOffline(page);
   await confirmDeletion(page);
-  await captureState('deleteAccountOffline');
+  await captureState('deleteAccountOffline', ['small']);
 });

@@ -1,10 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 
 import {createTestAdapters} from '../../../test/adapters/createTestAdapters';
 import {buildReminder} from '../../../test/factories';
 import {advanceTime, renderScreen} from '../../../test/render';
-import {foregroundChanged} from '../../store/app/appSlice';
-import type {AppStore} from '../../store/types';
 import {useReminderLifecycle} from './useReminderLifecycle';
 
 const TIMES = ['09:00', '14:00', '20:00'];
@@ -22,16 +21,18 @@ function ReminderHost() {
 async function launchWithReminders() {
   const adapters = createTestAdapters();
   adapters.reminderScheduler.permission = 'granted';
-  const {store} = await renderScreen(ReminderHost, {
+  await renderScreen(ReminderHost, {
     adapters,
     records: {reminders: TIMES.map(time => buildReminder({time}))},
   });
-  return {adapters, store, scheduler: adapters.reminderScheduler};
+  return {adapters, scheduler: adapters.reminderScheduler};
 }
 
-async function resumeApp(store: AppStore) {
-  await act(() => store.dispatch(foregroundChanged(false)));
-  await act(() => store.dispatch(foregroundChanged(true)));
+async function resumeApp() {
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () =>
+    subscriptions.forEach(([, listener]) => listener('active')),
+  );
   await advanceTime(0);
 }
 
@@ -54,19 +55,19 @@ it('schedules each time once after the scheduler is emptied and the app launches
 });
 
 it('restores the schedule on foreground', async () => {
-  const {store, scheduler} = await launchWithReminders();
+  const {scheduler} = await launchWithReminders();
   scheduler.schedule = [];
 
-  await resumeApp(store);
+  await resumeApp();
 
   expect(scheduler.schedule).toEqual(EXPECTED_SCHEDULE);
 });
 
 it('empties the schedule once the permission is revoked', async () => {
-  const {store, scheduler} = await launchWithReminders();
+  const {scheduler} = await launchWithReminders();
   scheduler.permission = 'denied';
 
-  await resumeApp(store);
+  await resumeApp();
 
   expect(scheduler.schedule).toEqual([]);
 });
@@ -80,12 +81,12 @@ it('keeps the schedule when the app closes', async () => {
 });
 
 it('reports a scheduling failure', async () => {
-  const {store, scheduler} = await launchWithReminders();
+  const {scheduler} = await launchWithReminders();
   jest
     .spyOn(scheduler, 'replaceSchedule')
     .mockRejectedValue(new Error('failure'));
 
-  await resumeApp(store);
+  await resumeApp();
 
   expect(screen.getByText(/couldn’t set your reminders/)).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
 
 import {showToast} from '../../components/toast/showToast';
 import {useAdapters} from '../../contexts/AdaptersContext';
@@ -7,7 +8,7 @@ import {useEntrySheets} from '../../contexts/EntrySheetsContext';
 import {refreshReminderAccess} from '../../store/reminders/thunks';
 import {listEnabledTimes} from '../../utils/reminderTimes';
 import {useReminders} from '../records/useReminders';
-import {useAppDispatch, useAppSelector} from '../useStore';
+import {useAppDispatch} from '../useStore';
 import {useReminderAccess} from './useReminderAccess';
 
 /**
@@ -22,13 +23,16 @@ export function useReminderLifecycle(): void {
   const {openPainSheet} = useEntrySheets();
   const {access} = useReminderAccess();
   const reminders = useReminders();
-  const isForeground = useAppSelector(state => state.app.isForeground);
 
   useEffect(() => {
-    if (isForeground) {
-      dispatch(refreshReminderAccess());
-    }
-  }, [dispatch, isForeground]);
+    dispatch(refreshReminderAccess());
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        dispatch(refreshReminderAccess());
+      }
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
 
   // Each refresh replaces `access`, so this also runs on every foreground.
   useEffect(() => {

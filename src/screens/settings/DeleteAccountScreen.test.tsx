@@ -10,6 +10,7 @@ jest.mock('../../api/account/accountService');
 
 async function submitConfirmation(text: string) {
   await renderScreen(DeleteAccountScreen);
+  await pressButton('Continue to delete');
   await fireEvent.changeText(
     screen.getByLabelText('Type DELETE to confirm'),
     text,

@@ -1,34 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {FormTextField} from '../../components/FormTextField';
 import {Screen} from '../../components/Screen';
-import {showToast} from '../../components/toast/showToast';
-import {useAccountActions} from '../../hooks/account/useAccountActions';
+import {useSheet} from '../../components/sheet/useSheet';
 import {useUser} from '../../hooks/account/useUser';
 import {useDiaryExport} from '../../hooks/export/useDiaryExport';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import {BulletList} from './components/BulletList';
-import {RequestNotice} from './components/RequestNotice';
+import {DeleteAccountSheet} from './components/DeleteAccountSheet';
 
 export function DeleteAccountScreen(): ReactElement {
   const {t} = useTranslation('settings');
   const navigation = useNavigation();
   const user = useUser();
-  const {deleteAccount} = useAccountActions();
   const {hasEntries, isExporting, startExport} = useDiaryExport();
-  const {control, handleSubmit} = useForm({defaultValues: {confirmation: ''}});
-  const {submit, isSubmitting, errorMessage} = useSubmission(
-    handleSubmit(async () => {
-      await deleteAccount();
-      showToast({message: t('deleteAccount.deleted')});
-    }),
-  );
+  const sheet = useSheet();
 
   return (
     <Screen
@@ -38,9 +27,8 @@ export function DeleteAccountScreen(): ReactElement {
       footer={
         <Button
           variant="danger"
-          label={t('deleteAccount.confirm')}
-          isBusy={isSubmitting}
-          onPress={submit}
+          label={t('deleteAccount.start')}
+          onPress={() => sheet.open({})}
         />
       }>
       <Card title={t('deleteAccount.consequencesTitle')}>
@@ -62,28 +50,7 @@ export function DeleteAccountScreen(): ReactElement {
           />
         </Card>
       )}
-      <Card>
-        <FormTextField
-          control={control}
-          name="confirmation"
-          rules={{
-            validate: text =>
-              text.trim() === t('deleteAccount.confirmationWord') ||
-              t('deleteAccount.mismatch'),
-          }}
-          label={t('deleteAccount.label')}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-        <RequestNotice
-          errorMessage={
-            errorMessage && t('deleteAccount.failed', {reason: errorMessage})
-          }
-          offlineMessage={t('deleteAccount.offline')}
-        />
-      </Card>
+      {sheet.params && <DeleteAccountSheet sheet={sheet} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -25,6 +26,7 @@ export function PasswordScreen(): ReactElement {
   const {control, handleSubmit} = useForm({defaultValues: {password: ''}});
   const {submit, isSubmitting, errorMessage} = useSubmission(
     handleSubmit(async ({password}) => {
+      Keyboard.dismiss();
       await setPassword(password);
       showToast({message: t('password.saved')});
       if (navigation.isFocused()) {

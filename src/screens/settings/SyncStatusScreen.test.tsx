@@ -14,7 +14,6 @@ import {TEST_USER} from '../../../test/store/seedDevice';
 import {fetchAccount, patchAccount} from '../../api/account/accountService';
 import {pullRecords, pushRecords} from '../../api/sync/syncService';
 import {saveRecords} from '../../store/records/thunks';
-import {createRecordSet} from '../../sync/replica';
 import type {CollectionName, SyncedRecord} from '../../types/records';
 import type {RefusalReason} from '../../types/sync';
 import {AppError} from '../../utils/errors';
@@ -23,7 +22,14 @@ import {SyncStatusScreen} from './SyncStatusScreen';
 jest.mock('../../api/account/accountService');
 jest.mock('../../api/sync/syncService');
 
-const EMPTY_RECORD_SET = createRecordSet(() => []);
+const EMPTY_RECORD_SET = {
+  goals: [],
+  categories: [],
+  activityEntries: [],
+  painEntries: [],
+  plans: [],
+  reminders: [],
+};
 const REFUSAL: RefusalReason = {
   code: 'future_time',
   message: 'at is in the future',
