@@ -12,7 +12,6 @@ export {
   type DiaryDay,
   isLoggedDay,
   listCalendarDays,
-  listLoggedDays,
   summarizeDays,
 } from './days';
 export {
@@ -50,9 +49,7 @@ export {
   getPlanProgress,
   isBelowActivityFloor,
   isFlareDay,
-  type PlanProgress,
 } from './plan/progress';
-export {sumActiveMinutes} from './records';
 export {getMean} from './statistics';
 export {buildCarerSummary, type CarerSummary} from './summary/carerSummary';
 export {

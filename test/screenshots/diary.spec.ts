@@ -3,6 +3,7 @@ import {goOffline} from '../browser/device';
 import {tapButton} from '../browser/interactions';
 import {buildTriggerDiary} from '../diary/buildTriggerDiary';
 import {openDiary} from '../diary/diaryPage';
+import {buildPainAt} from '../diary/entries';
 import {buildGoal} from '../factories';
 
 test.describe('twelve weeks', () => {
@@ -76,6 +77,16 @@ test('baseline', async ({page, launchSignedIn, captureState}) => {
   await captureState('baseline-offline');
   await tapButton(page, 'Prepare summary');
   await captureState('summary-too-little-data');
+});
+
+test('after a long break', async ({page, launchSignedIn, captureState}) => {
+  await launchSignedIn({
+    records: {painEntries: [buildPainAt('2025-09-01T09:00', 5)]},
+  });
+  await openDiary(page);
+  await captureState('empty-period');
+  await tapButton(page, 'Prepare summary');
+  await captureState('summary-empty');
 });
 
 test('longest content', async ({page, launchSignedIn, captureState}) => {
