@@ -65,7 +65,7 @@ export function StartTimeField({
           label={t('edit.chooseStart', {time})}
           aria-expanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
-          className="min-h-target items-center justify-center self-stretch rounded-tile">
+          className="min-h-target min-w-24 items-center justify-center rounded-tile">
           <AppText variant="heading" isScaleCapped>
             {time}
           </AppText>
