@@ -10,9 +10,7 @@ export function ButtonRow({children}: PropsWithChildren): ReactElement {
         children,
         child =>
           child && (
-            <View className="min-w-[49.9%] max-w-full grow p-[5px]">
-              {child}
-            </View>
+            <View className="min-w-[45%] max-w-full grow p-[5px]">{child}</View>
           ),
       )}
     </View>

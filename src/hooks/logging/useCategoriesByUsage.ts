@@ -4,18 +4,17 @@ import {useMemo, useState} from 'react';
 
 import {STARTER_CATEGORIES} from '../../constants/categories';
 import type {StarterCategoryKey} from '../../constants/categories';
-import {selectUserId} from '../../store/account/selectors';
 import type {Category} from '../../types/records';
 import {getStarterCategoryId} from '../../utils/recordIds';
+import {useUser} from '../account/useUser';
 import {useActiveCategories} from '../categories/useCategories';
 import {useGuidanceDiary} from '../entries/useGuidanceDiary';
-import {useAppSelector} from '../useStore';
 
 const STARTER_KEYS = Object.keys(STARTER_CATEGORIES) as StarterCategoryKey[];
 
 /** Active categories, most used first; ties put the user's own before the starter set. */
 export function useCategoriesByUsage(): Category[] {
-  const userId = useAppSelector(selectUserId);
+  const userId = useUser()?.id;
   const categories = useActiveCategories();
   const {activityEntries} = useGuidanceDiary();
   // Counted once per mount, so that a sync cannot reorder an open picker.
@@ -24,9 +23,9 @@ export function useCategoriesByUsage(): Category[] {
   );
 
   return useMemo(() => {
-    const starterIds = STARTER_KEYS.map(key =>
-      getStarterCategoryId(userId, key),
-    );
+    const starterIds = userId
+      ? STARTER_KEYS.map(key => getStarterCategoryId(userId, key))
+      : [];
     return sortBy(
       categories,
       category => -(entryCounts[category.id] ?? 0),

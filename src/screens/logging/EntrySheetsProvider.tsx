@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import type {PropsWithChildren, ReactElement} from 'react';
 
 import {useSheet} from '../../components/sheet/useSheet';
@@ -7,6 +7,7 @@ import type {
   EntrySheetParams,
   EntrySheets,
 } from '../../contexts/EntrySheetsContext';
+import {useUser} from '../../hooks/account/useUser';
 import type {ActivityEntry, PainEntry} from '../../types/records';
 import {ActivitySheet} from './ActivitySheet';
 import {PainSheet} from './PainSheet';
@@ -15,10 +16,20 @@ export function EntrySheetsProvider({
   onCreateCategory,
   children,
 }: PropsWithChildren<{onCreateCategory: () => void}>): ReactElement {
-  const {open: openPain, ...painSheet} =
-    useSheet<EntrySheetParams<PainEntry>>();
-  const {open: openActivity, ...activitySheet} =
-    useSheet<EntrySheetParams<ActivityEntry>>();
+  const painSheet = useSheet<EntrySheetParams<PainEntry>>();
+  const activitySheet = useSheet<EntrySheetParams<ActivityEntry>>();
+  const {open: openPain, close: closePain} = painSheet;
+  const {open: openActivity, close: closeActivity} = activitySheet;
+  const hasUser = useUser() !== null;
+
+  // The account can be deleted on another device while a sheet is open.
+  useEffect(() => {
+    if (!hasUser) {
+      closePain();
+      closeActivity();
+    }
+  }, [hasUser, closePain, closeActivity]);
+
   const entrySheets = useMemo<EntrySheets>(
     () => ({
       openPainSheet: (params = {}) => openPain(params),

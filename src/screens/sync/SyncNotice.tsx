@@ -11,7 +11,7 @@ import {useSyncStatus} from '../../hooks/sync/useSyncStatus';
 export function SyncNotice(): ReactElement | null {
   const {t} = useTranslation(['sync', 'common']);
   const navigation = useNavigation();
-  const {isOnline, errorCode, pendingCount, failedCount} = useSyncStatus();
+  const {isOnline, errorCode, failedCount} = useSyncStatus();
   const {syncNow} = useSyncActions();
 
   if (failedCount > 0) {
@@ -28,16 +28,7 @@ export function SyncNotice(): ReactElement | null {
     );
   }
   if (!isOnline) {
-    return (
-      <Notice
-        icon={CloudOff}
-        message={
-          pendingCount > 0
-            ? t('offlinePending', {count: pendingCount})
-            : t('offline')
-        }
-      />
-    );
+    return <Notice icon={CloudOff} message={t('offline')} />;
   }
   if (errorCode !== null) {
     return (
