@@ -14,6 +14,7 @@ import {Touchable} from '../components/Touchable';
 import {useAppTheme} from '../themes/appTheme';
 import {shadows} from '../themes/shadows';
 import type {TabParamList} from '../types/navigation';
+import {TabBarScrim} from './TabBarScrim';
 
 const TAB_ICONS = {
   Today: Sun,
@@ -38,6 +39,7 @@ export function FloatingTabBar({
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       className="absolute inset-x-0 bottom-0 items-center px-3"
       style={{paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN)}}>
+      <TabBarScrim />
       <View
         role="tablist"
         className="w-full max-w-[420px] flex-row rounded-full border p-1"

@@ -83,10 +83,10 @@ export function DurationField({
             inputMode="numeric"
             selectTextOnFocus
             {...SCALE_CAP_PROPS}
-            className="h-target w-target p-0 text-right font-rubik-medium text-heading"
+            className="h-target w-target p-0 text-right font-rubik-medium text-heading outline-none"
             style={{color: errorMessage ? colors.trigger : colors.text}}
           />
-          <AppText variant="heading" isScaleCapped aria-hidden className="pr-3">
+          <AppText variant="heading" isScaleCapped aria-hidden className="pr-2">
             {t('duration.unit')}
           </AppText>
         </View>

@@ -56,7 +56,7 @@ export function PainLevelField({
           inputMode="numeric"
           selectTextOnFocus
           {...SCALE_CAP_PROPS}
-          className="h-[104px] w-[104px] rounded-full p-0 text-center font-rubik-semibold text-display"
+          className="h-[104px] w-[104px] rounded-full p-0 text-center font-rubik-semibold text-display outline-none"
           style={{
             color: colors[foreground],
             backgroundColor: colors[background],
