@@ -141,7 +141,7 @@ test('the category and the minutes can be removed', async () => {
   const {getGoals} = await renderGoals([walkingGoal]);
   await pressButton(/^Walk to the park/);
 
-  await pressButton('No activity');
+  await pressButton('Clear');
   await pressButton('Save');
 
   expect(getGoals()).toMatchObject([

@@ -13,6 +13,8 @@ const SUGGESTIONS = [
   {categoryKey: 'socialising', targetMinutesPerDay: null},
 ] as const;
 
+const MAX_SUGGESTION_COUNT = 3;
+
 /** Returns the suggestions whose starter category is active and has no goal. */
 export function useGoalSuggestions(): GoalContent[] {
   const {t} = useTranslation('goals');
@@ -27,9 +29,11 @@ export function useGoalSuggestions(): GoalContent[] {
     text: t(`suggestions.${categoryKey}`),
     categoryId: getStarterCategoryId(user.id, categoryKey),
     targetMinutesPerDay,
-  })).filter(
-    ({categoryId}) =>
-      activeCategories.some(category => category.id === categoryId) &&
-      !goals.some(goal => goal.categoryId === categoryId),
-  );
+  }))
+    .filter(
+      ({categoryId}) =>
+        activeCategories.some(category => category.id === categoryId) &&
+        !goals.some(goal => goal.categoryId === categoryId),
+    )
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -23,9 +23,10 @@ export function PasswordSignInScreen(): ReactElement {
   const {params} = useRoute<RouteProp<RootStackParamList, 'PasswordSignIn'>>();
   const {signInWithPassword} = useSignIn();
   const startCodeSignIn = useStartCodeSignIn();
-  const {control, handleSubmit, getValues, setFocus, trigger} = useForm({
-    defaultValues: {email: params.email, password: ''},
-  });
+  const {control, handleSubmit, getValues, setFocus, trigger, clearErrors} =
+    useForm({
+      defaultValues: {email: params.email, password: ''},
+    });
   const signIn = useSubmission(
     handleSubmit(({email, password}) => signInWithPassword(email, password)),
   );
@@ -57,6 +58,7 @@ export function PasswordSignInScreen(): ReactElement {
           autoFocus={!hasInitialEmail}
           enterKeyHint="next"
           submitBehavior="submit"
+          onChange={() => clearErrors('email')}
           onSubmitEditing={() => setFocus('password')}
         />
         <PasswordField

@@ -23,7 +23,7 @@ function FieldGroup({
   children,
 }: PropsWithChildren<{label: string}>): ReactElement {
   return (
-    <View className="gap-1.5 pt-1">
+    <View className="gap-1.5">
       <AppText variant="secondary" color="textSecondary">
         {label}
       </AppText>

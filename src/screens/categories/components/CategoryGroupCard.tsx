@@ -1,13 +1,13 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {CategoryTile} from '../../../components/CategoryTile';
 import {ErrorNotice} from '../../../components/ErrorNotice';
-import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
+import {Touchable} from '../../../components/Touchable';
 import {useSubmission} from '../../../hooks/forms/useSubmission';
 import type {Category} from '../../../types/records';
 import {useCategoryActions} from '../useCategoryActions';
@@ -38,18 +38,22 @@ export function CategoryGroupCard({
         {categories.map(category => (
           <ListRow
             key={category.id}
-            leading={<CategoryTile category={category} />}
+            leading={!category.archived && <CategoryTile category={category} />}
             title={category.name}
             onPress={() => onEdit(category)}
             trailing={
               category.archived ? (
-                <IconButton
+                <Touchable
                   label={t('archivedList.restoreNamed', {name: category.name})}
-                  icon={ArchiveRestore}
-                  color="primary"
-                  background="primaryContainer"
                   onPress={() => restore.submit(category)}
-                />
+                  className="-mr-2 min-h-target justify-center rounded-tile px-2">
+                  <AppText
+                    variant="secondaryLabel"
+                    color="primary"
+                    isScaleCapped>
+                    {t('form.restore')}
+                  </AppText>
+                </Touchable>
               ) : undefined
             }
           />
