@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import type {RouteProp} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
@@ -6,19 +6,17 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Screen} from '../../components/Screen';
 import {useSignIn} from '../../hooks/account/useSignIn';
 import {useSubmission} from '../../hooks/forms/useSubmission';
 import type {RootStackParamList} from '../../types/navigation';
 import {CODE_LENGTH} from './codeInput';
 import {CodeField} from './components/CodeField';
 import {ResendCard} from './components/ResendCard';
+import {SignInLayout} from './components/SignInLayout';
 
 export function CodeSignInScreen(): ReactElement {
   const {t} = useTranslation('signIn');
-  const navigation = useNavigation();
   const {params} = useRoute<RouteProp<RootStackParamList, 'CodeSignIn'>>();
   const {verifyCode} = useSignIn();
   const {control, handleSubmit, clearErrors, reset} = useForm({
@@ -53,16 +51,10 @@ export function CodeSignInScreen(): ReactElement {
   }
 
   return (
-    <Screen
+    <SignInLayout
       title={t('code.title')}
-      onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('signIn')}
-          isBusy={signIn.isSubmitting}
-          onPress={signIn.submit}
-        />
-      }>
+      isSubmitting={signIn.isSubmitting}
+      onSubmit={signIn.submit}>
       <Card>
         <View accessible>
           <AppText color="textSecondary">{t('code.sentTo')}</AppText>
@@ -76,6 +68,6 @@ export function CodeSignInScreen(): ReactElement {
         />
       </Card>
       <ResendCard email={params.email} onResent={handleResent} />
-    </Screen>
+    </SignInLayout>
   );
 }

@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import type {RouteProp} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
@@ -8,18 +8,17 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ErrorNotice} from '../../components/ErrorNotice';
-import {Screen} from '../../components/Screen';
 import {useSignIn} from '../../hooks/account/useSignIn';
 import {useSubmission} from '../../hooks/forms/useSubmission';
 import type {RootStackParamList} from '../../types/navigation';
 import {EmailField} from './components/EmailField';
 import {ExpiredSessionNotice} from './components/ExpiredSessionNotice';
 import {PasswordField} from './components/PasswordField';
+import {SignInLayout} from './components/SignInLayout';
 import {useStartCodeSignIn} from './useStartCodeSignIn';
 
 export function PasswordSignInScreen(): ReactElement {
   const {t} = useTranslation('signIn');
-  const navigation = useNavigation();
   const {params} = useRoute<RouteProp<RootStackParamList, 'PasswordSignIn'>>();
   const {signInWithPassword} = useSignIn();
   const startCodeSignIn = useStartCodeSignIn();
@@ -38,17 +37,11 @@ export function PasswordSignInScreen(): ReactElement {
   const hasInitialEmail = params.email !== '';
 
   return (
-    <Screen
+    <SignInLayout
       title={t('password.title')}
       subtitle={t('password.subtitle')}
-      onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('signIn')}
-          isBusy={signIn.isSubmitting}
-          onPress={signIn.submit}
-        />
-      }>
+      isSubmitting={signIn.isSubmitting}
+      onSubmit={signIn.submit}>
       <Card>
         <ExpiredSessionNotice />
         <EmailField
@@ -85,6 +78,6 @@ export function PasswordSignInScreen(): ReactElement {
           onPress={codeRequest.submit}
         />
       </Card>
-    </Screen>
+    </SignInLayout>
   );
 }

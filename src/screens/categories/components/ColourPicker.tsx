@@ -1,12 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Touchable} from '../../../components/Touchable';
 import {CATEGORY_COLOURS} from '../../../constants/categories';
 import {useAppTheme} from '../../../themes/appTheme';
 import {getTintColors} from '../../../themes/tones';
+import {OptionGrid} from './OptionGrid';
 
 const COLOUR_NAMES = Object.keys(
   CATEGORY_COLOURS,
@@ -24,34 +23,25 @@ export function ColourPicker({
   const {t} = useTranslation('categories');
   const theme = useAppTheme();
 
+  const options = COLOUR_NAMES.map(colourName => {
+    const colour = CATEGORY_COLOURS[colourName];
+    return {
+      value: colour,
+      label: t(`colours.${colourName}`),
+      backgroundColor: getTintColors(colour, theme).foreground,
+      content: colour === value && (
+        <Check size={22} strokeWidth={3} color={theme.colors.surface} />
+      ),
+    };
+  });
+
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('form.colour')}
-      className="-m-[3px] flex-row flex-wrap">
-      {COLOUR_NAMES.map(colourName => {
-        const colour = CATEGORY_COLOURS[colourName];
-        const isSelected = colour === value;
-        return (
-          <Touchable
-            key={colourName}
-            role="radio"
-            label={t(`colours.${colourName}`)}
-            aria-checked={isSelected}
-            onPress={() => onChange(colour)}
-            className="h-target grow basis-[19%] rounded-field p-[3px]">
-            <View
-              className="flex-1 items-center justify-center rounded-tile"
-              style={{
-                backgroundColor: getTintColors(colour, theme).foreground,
-              }}>
-              {isSelected && (
-                <Check size={22} strokeWidth={3} color={theme.colors.surface} />
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <OptionGrid
+      label={t('form.colour')}
+      maxColumnCount={5}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

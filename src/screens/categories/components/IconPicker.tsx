@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {
   CATEGORY_ICON_NAMES,
   getCategoryIcon,
 } from '../../../components/categoryIcons';
-import {Touchable} from '../../../components/Touchable';
 import {useAppTheme} from '../../../themes/appTheme';
 import {getTintColors} from '../../../themes/tones';
+import {OptionGrid} from './OptionGrid';
 
 interface IconPickerProps {
   value: string;
@@ -28,32 +27,24 @@ export function IconPicker({
   const {foreground} = getTintColors(colour, theme);
   const iconLabels: Record<string, string> = t('icons', {returnObjects: true});
 
+  const options = CATEGORY_ICON_NAMES.map(iconName => {
+    const Icon = getCategoryIcon(iconName);
+    const isSelected = iconName === value;
+    return {
+      value: iconName,
+      label: iconLabels[iconName],
+      backgroundColor: isSelected ? foreground : surfaceVariant,
+      content: <Icon size={22} color={isSelected ? surface : textSecondary} />,
+    };
+  });
+
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('form.icon')}
-      className="-m-[3px] flex-row flex-wrap">
-      {CATEGORY_ICON_NAMES.map(iconName => {
-        const Icon = getCategoryIcon(iconName);
-        const isSelected = iconName === value;
-        return (
-          <Touchable
-            key={iconName}
-            role="radio"
-            label={iconLabels[iconName] ?? iconName}
-            aria-checked={isSelected}
-            onPress={() => onChange(iconName)}
-            className="h-target min-w-target grow basis-[16%] rounded-field p-[3px]">
-            <View
-              className="flex-1 items-center justify-center rounded-tile"
-              style={{
-                backgroundColor: isSelected ? foreground : surfaceVariant,
-              }}>
-              <Icon size={22} color={isSelected ? surface : textSecondary} />
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <OptionGrid
+      label={t('form.icon')}
+      maxColumnCount={6}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
