@@ -1,3 +1,5 @@
+import {HttpStatusCode, isAxiosError} from 'axios';
+
 import {getStarterCategoryId} from '../src/utils/recordIds';
 import {
   completeOnboarding,
@@ -69,12 +71,25 @@ async function seedDemoAccount(
   await account.http.put('/account/password', {password: DEMO_PASSWORD});
 }
 
-/** Creates the missing demo accounts, with diaries that end on the day before `now`. */
+function isDeletedAccountError(error: unknown): boolean {
+  return isAxiosError(error) && error.status === HttpStatusCode.Forbidden;
+}
+
+/**
+ * Creates the demo accounts that have never existed, with diaries that end on
+ * the day before `now`.
+ */
 export async function seedDemoAccounts(
   backend: Backend,
   now: Date,
 ): Promise<void> {
   for (const demoAccount of DEMO_ACCOUNTS) {
-    await seedDemoAccount(backend, demoAccount, now);
+    try {
+      await seedDemoAccount(backend, demoAccount, now);
+    } catch (error) {
+      if (!isDeletedAccountError(error)) {
+        throw error;
+      }
+    }
   }
 }

@@ -13,6 +13,8 @@ import {DEMO_ACCOUNTS, DEMO_PASSWORD, seedDemoAccounts} from './demoAccounts';
 import {SERVER_DIRECTORY} from './paths';
 import {DEVELOPMENT_BACKEND, PORTS} from './ports';
 
+const PREVIEW_BUILD_TIMEOUT_MS = 1_200_000;
+
 // 0.0.0.0 lets a phone on the same network reach the API.
 const apiHost = process.env.EVENDAY_DEV_HOST ?? LOOPBACK_HOST;
 const previewUrl = getLoopbackUrl(PORTS.preview);
@@ -63,10 +65,14 @@ ${accountLines.join('\n')}
 `);
 }
 
-async function seedWhenReady(): Promise<void> {
+async function prepareDemo(): Promise<void> {
   await waitForBackend(DEVELOPMENT_BACKEND);
   await seedDemoAccounts(DEVELOPMENT_BACKEND, new Date());
-  await waitForUrls([`${previewUrl}/preview/bundle.js`]);
+  console.log('\nBuilding the preview. The first build takes a few minutes.');
+  await waitForUrls(
+    [`${previewUrl}/preview/bundle.js`],
+    PREVIEW_BUILD_TIMEOUT_MS,
+  );
   printAddresses();
 }
 
@@ -80,7 +86,7 @@ async function startDevelopment(): Promise<void> {
       prefixColors: 'auto',
     },
   );
-  seedWhenReady().catch(error => {
+  prepareDemo().catch(error => {
     console.error(error);
     commands.forEach(command => command.kill());
   });
