@@ -48,7 +48,11 @@ function ExercisePlayer({exercise}: {exercise: Exercise}): ReactElement {
       subtitle={isFinished ? t('player.finished') : progress}
       onBack={navigation.goBack}
       footer={
-        <DoneFooter exercise={exercise} durationMin={playback.playedMinutes} />
+        <DoneFooter
+          exercise={exercise}
+          durationMin={playback.playedMinutes}
+          disabled={playback.isStarting}
+        />
       }>
       <Card className="grow">
         <StepProgress stepIndex={stepIndex} stepCount={stepCount} />

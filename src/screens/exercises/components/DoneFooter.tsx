@@ -14,12 +14,14 @@ import {useActivitySavedToast} from '../../logging/useActivitySavedToast';
 interface DoneFooterProps extends PropsWithChildren {
   exercise: Exercise;
   durationMin: number;
+  disabled?: boolean;
 }
 
 /** The Done button. It is the secondary action when `children` holds a primary one. */
 export function DoneFooter({
   exercise,
   durationMin,
+  disabled,
   children,
 }: DoneFooterProps): ReactElement {
   const {t} = useTranslation(['exercises', 'common']);
@@ -43,6 +45,7 @@ export function DoneFooter({
           label={t('common:actions.done')}
           icon={Check}
           variant={children ? 'surface' : 'primary'}
+          disabled={disabled}
           isBusy={isSubmitting}
           onPress={submit}
         />

@@ -16,9 +16,9 @@ import {getBreathPhase} from './timeline';
 import {TICK_INTERVAL_MS, type Playback} from './usePlayback';
 
 const DISCS = [
-  {minScale: 0.7, maxScale: 1, opacity: 0.14},
-  {minScale: 0.65, maxScale: 0.86, opacity: 0.26},
-  {minScale: 0.6, maxScale: 0.71, opacity: 1},
+  {minScale: 0.66, maxScale: 1, opacity: 0.14},
+  {minScale: 0.6, maxScale: 0.86, opacity: 0.26},
+  {minScale: 0.54, maxScale: 0.71, opacity: 1},
 ];
 
 /** Longer than a tick, so that a late tick does not interrupt the motion. */
@@ -103,10 +103,10 @@ export function BreathingPacer({
         />
       ))}
       <AppText
-        variant={isLarge ? 'heading' : 'captionLabel'}
+        variant={isLarge ? 'heading' : 'label'}
         color={textColor}
         isScaleCapped>
-        {t(`player.${phase.direction}`)}
+        {t(`player.${phase.direction}${isLarge ? '' : 'Short'}`)}
       </AppText>
       <AppText
         variant={isLarge ? 'title' : 'heading'}

@@ -11,6 +11,7 @@ import {
 } from './timeline';
 
 export const TICK_INTERVAL_MS = 250;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 const MS_PER_SECOND = 1000;
 
 interface Timer {
@@ -23,6 +24,8 @@ interface Timer {
 
 export interface Playback extends TimelinePosition {
   status: 'playing' | 'paused' | 'finished';
+  /** True while a tap could be the second half of a double tap on Start, which Done replaces. */
+  isStarting: boolean;
   /** The time played, rounded to at least 1. */
   playedMinutes: number;
   setPaused: (isPaused: boolean) => void;
@@ -82,6 +85,7 @@ export function usePlayback(timings: StepTiming[]): Playback {
   return {
     ...getTimelinePosition(timings, timer.positionMs / MS_PER_SECOND),
     status,
+    isStarting: status === 'playing' && timer.playedMs < DOUBLE_TAP_INTERVAL_MS,
     playedMinutes: Math.max(1, Math.round(timer.playedMs / MS_PER_MINUTE)),
     setPaused: isPaused => updateTimer({isPaused}),
     seekToStep: stepIndex =>

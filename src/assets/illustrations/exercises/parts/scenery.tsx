@@ -50,7 +50,7 @@ export function Halo({tint}: SceneProps): ReactElement {
 }
 
 export function Floor({tint}: SceneProps): ReactElement {
-  return <Rect x={-40} y={150} width={320} height={30} fill={tint.ground} />;
+  return <Rect x={-40} y={150} width={320} height={40} fill={tint.ground} />;
 }
 
 export function Room({tint}: SceneProps): ReactElement {
