@@ -1,0 +1,18 @@
+import type {Page} from '@playwright/test';
+
+import {expectHeading} from '../browser/interactions';
+
+export function getExerciseRow(page: Page, title: string) {
+  return page.getByRole('button', {name: new RegExp(`^${title}, \\d+ min`)});
+}
+
+export async function openLibrary(page: Page, kind = 'Rehab') {
+  await page.getByRole('tab', {name: 'Exercises'}).tap();
+  await page.getByRole('radio', {name: kind}).tap();
+}
+
+export async function openExercise(page: Page, kind: string, title: string) {
+  await openLibrary(page, kind);
+  await getExerciseRow(page, title).tap();
+  await expectHeading(page, title);
+}
