@@ -13,6 +13,7 @@ import {listDates} from '../../utils/dates';
 import {getStarterCategoryId} from '../../utils/recordIds';
 import {loadHistory} from '../app/loadThunks';
 import {selectActiveCategories} from '../records/selectors';
+import {selectSyncStatus} from '../sync/selectors';
 import {selectIsCategoryInUse} from './selectors';
 import {createStarterCategories, ensureStarterCategory} from './thunks';
 
@@ -65,6 +66,14 @@ describe('createStarterCategories', () => {
         updatedAt: '1970-01-01T00:00:00.000Z',
       }),
     );
+  });
+
+  it('does not count them as unsent changes', async () => {
+    const device = await createDevice();
+
+    await device.dispatch(createStarterCategories(key => key));
+
+    expect(selectSyncStatus(device.getState()).unsentCount).toBe(0);
   });
 
   it('creates none after the user deleted all categories', async () => {

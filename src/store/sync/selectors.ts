@@ -1,7 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import size from 'lodash/size';
-import sumBy from 'lodash/sumBy';
 
+import {GENERATED_UPDATED_AT} from '../../constants/sync';
 import {
   COLLECTION_NAMES,
   type Collection,
@@ -16,7 +15,7 @@ export interface SyncStatus {
   isOnline: boolean;
   isSyncing: boolean;
   errorCode: ErrorCode | null;
-  /** Records that the next sync sends. */
+  /** The user's changes that the next sync sends. Generated records are not counted. */
   pendingCount: number;
   /** Records that the server refused. */
   failedCount: number;
@@ -42,8 +41,18 @@ export const selectFailedItems = createSelector(
     COLLECTION_NAMES.flatMap(name => listFailedItems(collections, name)),
 );
 
-const selectUnsentCount = createSelector([selectCollections], collections =>
-  sumBy(Object.values<Collection>(collections), ({queue}) => size(queue)),
+/** An automatic change adds 1 ms, so a record that the user never edited stays in the epoch's year. */
+const GENERATED_YEAR = GENERATED_UPDATED_AT.slice(0, 'YYYY'.length);
+
+const selectPendingCount = createSelector(
+  [selectCollections],
+  collections =>
+    Object.values<Collection>(collections)
+      .flatMap(({queue}) => Object.values(queue))
+      .filter(
+        ({record, error}) =>
+          !error && !record.updatedAt.startsWith(GENERATED_YEAR),
+      ).length,
 );
 
 export const selectSyncStatus = createSelector(
@@ -52,15 +61,15 @@ export const selectSyncStatus = createSelector(
     (state: RootState) => state.replica.cursor,
     (state: RootState) => state.app.isOnline,
     (state: RootState) => selectFailedItems(state).length,
-    selectUnsentCount,
+    selectPendingCount,
   ],
-  (sync, cursor, isOnline, failedCount, unsentCount): SyncStatus => ({
+  (sync, cursor, isOnline, failedCount, pendingCount): SyncStatus => ({
     isOnline,
     isSyncing: sync.isSyncing,
     errorCode: sync.errorCode,
-    pendingCount: unsentCount - failedCount,
+    pendingCount,
     failedCount,
-    unsentCount,
+    unsentCount: pendingCount + failedCount,
     lastSyncedAt: cursor.lastSyncedAt,
   }),
 );
