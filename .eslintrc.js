@@ -65,7 +65,7 @@ const RESTRICTED_SYNTAX = [
   },
   {
     selector:
-      'JSXOpeningElement[name.name=/^(Pressable|TextInput|Touchable.+)$/]:not(:has(JSXAttribute[name.name=/^(role|aria-label|aria-hidden|accessibilityLabel)$/]))',
+      'JSXOpeningElement[name.name=/^(Pressable|TextInput|Touchable.+)$/]:not(:has(JSXAttribute[name.name=/^(role|aria-label|aria-hidden|accessible|accessibilityLabel)$/]))',
     message: 'A control needs a role or a label.',
   },
 ];
@@ -114,19 +114,14 @@ module.exports = {
     {
       files: ['index.js', 'src/**'],
       excludedFiles: JEST_FILES,
+      // Present on a phone, but missing from React Native's list of globals.
+      globals: {AbortSignal: 'readonly', TextEncoder: 'readonly'},
       rules: {
         'import/no-nodejs-modules': 'error',
         'import/no-restricted-paths': ['error', {zones: IMPORT_ZONES}],
         'no-console': 'error',
-        // Some libraries' type declarations bring these globals into scope.
-        'no-restricted-globals': [
-          'error',
-          'Buffer',
-          'document',
-          'localStorage',
-          'navigator',
-          'window',
-        ],
+        // @types/papaparse declares Node's globals, so tsc alone accepts them.
+        'no-undef': 'error',
         'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
       },
     },
