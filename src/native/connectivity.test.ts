@@ -1,32 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 
 import {createConnectivity} from './connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
+  refresh: jest.fn(),
 }));
 
-const API_URL = 'https://api.example.com';
+it('disables the reachability check', () => {
+  createConnectivity();
 
-it('probes the health route of the API', () => {
-  createConnectivity(API_URL);
-
-  expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({reachabilityUrl: `${API_URL}/health`}),
-  );
-});
-
-it.each([
-  [200, true],
-  [503, false],
-])('maps probe status %i to reachable: %s', async (status, isReachable) => {
-  createConnectivity(API_URL);
   const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];
-
-  expect(
-    await configuration?.reachabilityTest?.(new Response(null, {status})),
-  ).toBe(isReachable);
+  expect(configuration?.reachabilityShouldRun?.()).toBe(false);
 });
 
 it.each([
@@ -34,15 +21,23 @@ it.each([
   [null, true],
   [false, false],
 ])(
-  'maps isInternetReachable: %s to isOnline: %s',
-  (isInternetReachable, isOnline) => {
+  'maps isConnected: %s to isOnline: %s, ignoring isInternetReachable',
+  (isConnected, isOnline) => {
     (NetInfo.addEventListener as jest.Mock).mockImplementation(emitState =>
-      emitState({isInternetReachable}),
+      emitState({isConnected, isInternetReachable: false}),
     );
     const listener = jest.fn();
 
-    createConnectivity(API_URL).onChange(listener);
+    createConnectivity().onChange(listener);
 
     expect(listener).toHaveBeenCalledWith(isOnline);
   },
 );
+
+it('reads the connection state again on foreground', () => {
+  createConnectivity().onChange(jest.fn());
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});

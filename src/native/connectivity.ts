@@ -1,19 +1,31 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 
 import type {Connectivity} from '../types/adapters';
 
-export function createConnectivity(apiUrl: string): Connectivity {
-  // The default reachability checks, NetInfo's and Android's, probe Google.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.ok,
-    useNativeReachability: false,
-  });
+/**
+ * Reports only whether the device has a network connection. An unreachable
+ * server is a sync error, which is retried with backoff.
+ */
+export function createConnectivity(): Connectivity {
+  // NetInfo's reachability check sends requests to Google.
+  NetInfo.configure({reachabilityShouldRun: () => false});
   return {
-    // `isInternetReachable` is null while the first probe is in flight.
-    onChange: listener =>
-      NetInfo.addEventListener(state =>
-        listener(state.isInternetReachable !== false),
-      ),
+    onChange(listener) {
+      // `isConnected` is null while the state is unknown.
+      const unsubscribe = NetInfo.addEventListener(state =>
+        listener(state.isConnected !== false),
+      );
+      // iOS reports no change that happened while the app was in the background.
+      const subscription = AppState.addEventListener('change', status => {
+        if (status === 'active') {
+          NetInfo.refresh();
+        }
+      });
+      return () => {
+        unsubscribe();
+        subscription.remove();
+      };
+    },
   };
 }

@@ -18,7 +18,7 @@ export function createNativeAdapters(): Adapters {
     apiUrl,
     storage: createStorage(),
     tokenStorage,
-    connectivity: createConnectivity(apiUrl),
+    connectivity: createConnectivity(),
     pushGateway: createSocketPushGateway(apiUrl),
     reminderScheduler: createReminderScheduler(),
     sharing,
