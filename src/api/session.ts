@@ -1,10 +1,10 @@
 import {jwtDecode} from 'jwt-decode';
 
 import type {SessionTokens, TokenStorage} from '../types/adapters';
+import {MS_PER_SECOND} from '../utils/dates';
 import {AppError, getErrorCode, throwStorageError} from '../utils/errors';
 import {createMutex} from '../utils/mutex';
 
-const MS_PER_SECOND = 1000;
 const EXPIRY_MARGIN_MS = 30_000;
 
 interface AccessTokenClaims {

@@ -1,7 +1,9 @@
 import random from 'lodash/random';
 
+import {MS_PER_MINUTE} from '../utils/dates';
+
 const INITIAL_DELAY_MS = 2000;
-const MAX_DELAY_MS = 5 * 60_000;
+const MAX_DELAY_MS = 5 * MS_PER_MINUTE;
 
 /** Exponential backoff, with jitter so that devices do not retry together after an outage. */
 export function getRetryDelayMs(failureCount: number): number {

@@ -2,6 +2,7 @@ import notifee, {type Event, EventType} from '@notifee/react-native';
 import {AppRegistry, Platform} from 'react-native';
 
 import type {ReminderScheduler} from '../../types/reminderScheduler';
+import {createMutex} from '../../utils/mutex';
 import {createPermissionMethods} from './permissions';
 import {realignTriggers, replaceTriggers} from './triggers';
 
@@ -10,15 +11,10 @@ const TIME_CHANGE_TASK_KEY = 'RealignReminders';
 
 /** Call while the bundle loads: Android runs background tasks without rendering the app. */
 export function createReminderScheduler(): ReminderScheduler {
-  let lastOperation = Promise.resolve();
+  // Serialises trigger updates, so that an earlier one cannot undo a cancellation.
+  const triggerMutex = createMutex();
   let pressListener: (() => void) | null = null;
   let hasPendingPress = false;
-
-  /** Serialises trigger updates, so that an earlier one cannot undo a cancellation. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
 
   function reportPress(): void {
     hasPendingPress = pressListener === null;
@@ -30,7 +26,7 @@ export function createReminderScheduler(): ReminderScheduler {
       reportPress();
     } else if (type === EventType.DELIVERED && Platform.OS === 'android') {
       // Only this trigger: another one may be due and deferred by the system.
-      await enqueueOperation(() =>
+      await triggerMutex.runExclusive(() =>
         realignTriggers(id => id === detail.notification?.id),
       );
     }
@@ -42,7 +38,7 @@ export function createReminderScheduler(): ReminderScheduler {
   if (Platform.OS === 'android') {
     AppRegistry.registerHeadlessTask(
       TIME_CHANGE_TASK_KEY,
-      () => () => enqueueOperation(() => realignTriggers()),
+      () => () => triggerMutex.runExclusive(() => realignTriggers()),
     );
     notifee.getInitialNotification().then(initialNotification => {
       if (initialNotification) {
@@ -54,7 +50,7 @@ export function createReminderScheduler(): ReminderScheduler {
   return {
     ...createPermissionMethods(),
     replaceSchedule: notifications =>
-      enqueueOperation(() => replaceTriggers(notifications)),
+      triggerMutex.runExclusive(() => replaceTriggers(notifications)),
     onNotificationPress(listener) {
       pressListener = listener;
       if (hasPendingPress) {

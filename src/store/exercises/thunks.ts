@@ -32,9 +32,7 @@ function downloadLibrary(signal: AbortSignal): AppThunk<Promise<void>> {
     if (library) {
       // Dispatched before the write, so that a full disk does not hide the exercises.
       dispatch(libraryLoaded(library));
-      await dispatch(
-        writeCacheEntry(EXERCISES_KEY, JSON.stringify(library), signal),
-      );
+      await dispatch(writeCacheEntry(EXERCISES_KEY, library, signal));
     }
   };
 }

@@ -2,7 +2,6 @@
 import {assertNotAborted} from '../../api/session';
 import type {Partition, Replica} from '../../sync/replica';
 import type {SyncedRecord} from '../../types/records';
-import {throwStorageError} from '../../utils/errors';
 import type {StoredAccount} from '../account/accountSlice';
 import {selectStoredAccount} from '../account/selectors';
 import {
@@ -11,7 +10,7 @@ import {
   type PartitionAddress,
 } from '../records/replicaSlice';
 import type {AppThunk} from '../types';
-import {readObjects} from './jsonStorage';
+import {readObjects, writeObjects} from './jsonStorage';
 import {getPartitionKeyPrefix} from './storageKeys';
 import {writeReplica} from './writeReplica';
 
@@ -84,13 +83,13 @@ export function updateReplica(
 /** Caches a response, unless the session that issued `signal` has ended. */
 export function writeCacheEntry(
   key: string,
-  value: string,
+  value: object,
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return (dispatch, _getState, {adapters}) =>
     dispatch(
       runSessionWrite(
-        () => adapters.storage.setMany({[key]: value}).catch(throwStorageError),
+        () => writeObjects(adapters.storage, {[key]: value}),
         signal,
       ),
     );
