@@ -19,17 +19,8 @@ MAX_CODE_ATTEMPTS = 5
 
 
 def send_code(email: str) -> None:
-    """Mail a new code to `email`. It replaces any earlier code."""
+    """Mail a new code to `email`. It replaces an earlier code only if SMTP accepts it."""
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    row = {
-        "email": email,
-        "code_hash": _hash_code(email, code),
-        "expires_at": datetime.now(UTC) + timedelta(minutes=CODE_LIFETIME_MINUTES),
-        "attempt_count": 0,
-    }
-    with begin_write():
-        upsert_rows(SignInCodeRow, [row])
-
     body = render_template("sign_in_code.txt", code=code, lifetime_minutes=CODE_LIFETIME_MINUTES)
     try:
         mail.send(Message("Your Evenday sign-in code", recipients=[email], body=body))
@@ -39,6 +30,15 @@ def send_code(email: str) -> None:
         raise ApiError(
             503, "mail_unavailable", "The SMTP server did not accept the message."
         ) from error
+
+    row = {
+        "email": email,
+        "code_hash": _hash_code(email, code),
+        "expires_at": datetime.now(UTC) + timedelta(minutes=CODE_LIFETIME_MINUTES),
+        "attempt_count": 0,
+    }
+    with begin_write():
+        upsert_rows(SignInCodeRow, [row])
 
 
 def consume_code(email: str, code: str) -> bool:

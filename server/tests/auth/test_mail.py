@@ -78,6 +78,16 @@ def test_stopped_smtp_server_gives_an_error(build_client):
     assert get_error(request_code(build_client(find_free_port()))) == MAIL_UNAVAILABLE
 
 
+def test_delivered_code_is_valid_after_a_failed_resend(build_client):
+    with run_smtp_server() as server:
+        client = build_client(server.port)
+        request_code(client)
+    code = read_code(server.handler.messages[0].get_payload())
+
+    assert get_error(request_code(client)) == MAIL_UNAVAILABLE
+    assert verify_code(client, code).status_code == 200
+
+
 def test_unresponsive_smtp_server_times_out(build_client, unresponsive_listener):
     client = build_client(unresponsive_listener.getsockname()[1], mail_timeout_seconds=0.1)
 
