@@ -50,7 +50,8 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
     directory = settings.data_directory
     return {
         "SECRET_KEY": load_secret_key(settings),
-        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
+        # Werkzeug truncates a chunked body at this length; the extra byte reveals an oversized one.
+        "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES + 1,
         "SQLALCHEMY_DATABASE_URI": settings.database_url or f"sqlite:///{directory}/evenday.db",
         # hide_parameters keeps diary content out of logged database errors.
         "SQLALCHEMY_ENGINE_OPTIONS": {"hide_parameters": True, "pool_pre_ping": True},

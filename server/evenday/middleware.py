@@ -4,10 +4,10 @@ from collections.abc import Iterable
 from typing import Protocol, cast
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from evenday.config import Settings
+from evenday.config import MAX_REQUEST_BYTES, Settings
 from evenday.errors import ApiError, format_http_error
 from evenday.socket_limits import limit_sockets
 
@@ -22,6 +22,7 @@ class _WrappableApp(Protocol):
 
 def init_middleware(app: Flask, settings: Settings) -> None:
     wsgi_app = limit_sockets(app.wsgi_app, settings.max_sockets)
+    app.before_request(_reject_oversized_body)
     app.after_request(_set_default_cache_control)
     if settings.env == "production":
         wsgi_app = ProxyFix(_require_https(wsgi_app), x_for=settings.proxy_count, x_proto=1)
@@ -37,6 +38,13 @@ def _require_https(wsgi_app: WSGIApplication) -> WSGIApplication:
         return format_http_error(error)(environ, start_response)
 
     return handle_request
+
+
+def _reject_oversized_body() -> None:
+    # A chunked body has no Content-Length, so its size is known only after it is read.
+    byte_count = request.content_length or len(request.get_data())
+    if byte_count > MAX_REQUEST_BYTES:
+        raise ApiError(413, "request_too_large", f"The body exceeds {MAX_REQUEST_BYTES} bytes.")
 
 
 def _set_default_cache_control(response: Response) -> Response:

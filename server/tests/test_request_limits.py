@@ -36,12 +36,13 @@ def test_body_over_the_size_limit_is_refused(device, path):
     assert get_error(response) == (413, "request_too_large")
 
 
-def test_chunked_body_is_not_read_beyond_the_size_limit(device, start_server):
-    chunks = iter([b" " * MAX_REQUEST_BYTES, b"{}"])
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413), (1000, 413)])
+def test_chunked_body_has_the_same_size_limit(device, start_server, excess_bytes, expected_status):
+    chunks = iter([b"{}".rjust(MAX_REQUEST_BYTES + excess_bytes)])
 
     response = requests.post(f"{start_server().url}/sync", data=chunks, headers=device.headers)
 
-    assert response.status_code == 400
+    assert response.status_code == expected_status
 
 
 @pytest.mark.parametrize("path", ["/sync", "/auth/code/request"])
