@@ -24,6 +24,14 @@ const DECAY_TIME_CONSTANT_MS = 4 * MS_PER_HOUR;
 /** After 6 time constants, 0.25% of an exposure remains. */
 const DECAY_CUTOFF_MS = 6 * DECAY_TIME_CONSTANT_MS;
 
+/** A coefficient divided by each of its two standard errors. */
+export interface TStatistics {
+  /** The sampling error reflects rating noise only. */
+  sampling: number;
+  /** The posterior error also grows when exposure columns are collinear. */
+  posterior: number;
+}
+
 /** Rises from 0 to 1 over the activity, then decays exponentially. */
 function getExposure(
   {startMs, endMs}: ActivityObservation,
@@ -73,12 +81,12 @@ function removeDayOffsets(
   });
 }
 
-/** Returns each coefficient divided by its standard error. */
+/** Returns the t-statistics of each column. */
 function fitRidgeRegression(
   columns: number[][],
   penalties: number[],
   response: number[],
-): number[] {
+): TStatistics[] {
   const design = new Matrix(columns).transpose();
   const responseVector = Matrix.columnVector(response);
   const gram = design.gram();
@@ -93,20 +101,20 @@ function fitRidgeRegression(
     ROUNDING_VARIANCE,
     residuals.dot(residuals) / degreesOfFreedom,
   );
-  const unitVariances = shrinkage.mmul(penalisedInverse).diag();
-  return coefficients
-    .getColumn(0)
-    .map(
-      (coefficient, index) =>
-        coefficient / Math.sqrt(residualVariance * unitVariances[index]),
-    );
+  const posteriorCovariance = Matrix.mul(penalisedInverse, residualVariance);
+  const posteriorVariances = posteriorCovariance.diag();
+  const samplingVariances = shrinkage.mmul(posteriorCovariance).diag();
+  return coefficients.getColumn(0).map((coefficient, index) => ({
+    sampling: coefficient / Math.sqrt(samplingVariances[index]),
+    posterior: coefficient / Math.sqrt(posteriorVariances[index]),
+  }));
 }
 
-/** Returns the t-statistic of each category's exposure. Needs at least one pain entry. */
+/** Returns the t-statistics of each category's exposure. Needs at least one pain entry. */
 export function computeTStatistics({
   activities,
   pains,
-}: Observations): Record<string, number> {
+}: Observations): Record<string, TStatistics> {
   const activitiesByCategoryId = groupBy(activities, 'categoryId');
   const categoryIds = Object.keys(activitiesByCategoryId).sort();
   const painTimes = pains.map(pain => pain.timeMs);

@@ -194,6 +194,18 @@ describe('evidence check', () => {
     });
   });
 
+  test('rest that raises pain by itself is a trigger', () => {
+    const effect = estimateEffect(rest, {
+      activityEntries: repeatActivity(everySecondDate, rest, '11:00', 30),
+      painEntries: [
+        ...repeatPain(dates, '08:00', 4),
+        ...repeatPain(everySecondDate, '12:00', 5),
+        ...repeatPain(otherDates, '12:00', 4),
+      ],
+    });
+    expect(effect?.classification).toBe('trigger');
+  });
+
   test('rest that follows a trigger is inconclusive and names the trigger', () => {
     const effect = estimateEffect(rest, {
       activityEntries: [
@@ -210,6 +222,27 @@ describe('evidence check', () => {
       classification: 'inconclusive',
       confounderCategoryId: gardening.id,
     });
+  });
+
+  test('of a demanding activity and the rest that always follows it, only the activity is a trigger', () => {
+    const levelsAfter = [7, 4, 6];
+    const entries = {
+      activityEntries: [
+        ...repeatActivity(everySecondDate, gardening, '10:00', 45),
+        ...repeatActivity(everySecondDate, rest, '10:45', 15),
+      ],
+      painEntries: [
+        ...dates.map((date, index) =>
+          buildPainAt(`${date}T08:00`, 3 + (index % 3)),
+        ),
+        ...everySecondDate.map((date, index) =>
+          buildPainAt(`${date}T12:00`, levelsAfter[index % 3]),
+        ),
+        ...repeatPain(otherDates, '12:00', 4),
+      ],
+    };
+    expect(estimateEffect(gardening, entries)?.classification).toBe('trigger');
+    expect(estimateEffect(rest, entries)?.classification).toBe('inconclusive');
   });
 });
 

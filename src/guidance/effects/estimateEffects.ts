@@ -6,7 +6,7 @@ import type {Category, Diary} from '../../types/records';
 import {MINUTES_PER_HOUR} from '../../utils/dates';
 import {listCategories} from '../records';
 import {reachesThreshold} from '../statistics';
-import {computeTStatistics} from './adjustment';
+import {computeTStatistics, type TStatistics} from './adjustment';
 import {
   type Effect,
   EFFECT_THRESHOLD,
@@ -47,7 +47,7 @@ function getDirection(evidence: EffectEvidence): 'trigger' | 'reliever' {
 function classifyEvidence(
   category: Category,
   evidence: EffectEvidence,
-  tStatistic: number,
+  tStatistics: TStatistics,
 ): EffectClassification {
   if (
     !reachesThreshold(Math.abs(getEffectPerHour(evidence)), EFFECT_THRESHOLD)
@@ -61,9 +61,10 @@ function classifyEvidence(
   const isLarge =
     !isRestTrigger &&
     reachesThreshold(Math.abs(difference), LARGE_PAIN_DIFFERENCE);
-  const survivesAdjustment =
-    Math.sign(difference) * tStatistic >=
-    (isRestTrigger ? MIN_REST_TRIGGER_T_STATISTIC : MIN_T_STATISTIC);
+  // A plan puts rest after each demanding block, which makes them collinear.
+  const survivesAdjustment = isRestTrigger
+    ? tStatistics.posterior >= MIN_REST_TRIGGER_T_STATISTIC
+    : Math.sign(difference) * tStatistics.sampling >= MIN_T_STATISTIC;
   return isLarge || survivesAdjustment ? direction : 'inconclusive';
 }
 
@@ -110,12 +111,12 @@ export function estimateEffects(diary: Diary, now: Date): Effect[] {
       overallMeanPain,
       meanDurationMin: meanBy(samples.activities, 'durationMin'),
     };
-    const tStatistic = getTStatistics()[categoryId];
+    const tStatistics = getTStatistics()[categoryId];
     return {
       categoryId,
       effectPerHour: getEffectPerHour(evidence),
       sampleCount,
-      classification: classifyEvidence(category, evidence, tStatistic),
+      classification: classifyEvidence(category, evidence, tStatistics),
       evidence,
     };
   }
