@@ -108,14 +108,27 @@ describe('start times', () => {
   });
 
   test.each([
-    [3, '14:00 Rest 30'],
-    [4, '03:00 Rest 40'],
-  ])('with night entries on %i of 7 days give %s', (nightCount, expected) => {
+    ['03:59', 2, '14:00 Rest 20'],
+    ['04:00', 2, '04:00 Rest 20'],
+    ['03:00', 3, '03:00 Rest 30'],
+  ])('of %s on %i of 7 days give %s', (start, dayCount, expected) => {
     const activityEntries = [
       ...repeatDaily([walking, '09:00', 20]),
-      ...repeatActivity(LAST_WEEK.slice(0, nightCount), rest, '03:00', 70),
+      ...repeatActivity(LAST_WEEK.slice(0, dayCount), rest, start, 70),
     ];
     expect(describePlan({activityEntries})).toContain(expected);
+  });
+
+  test('hold for rest that is only taken after a demanding activity', () => {
+    const activityEntries = repeatDaily(
+      [gardening, '17:00', 60],
+      [rest, '18:00', 45],
+    );
+    expect(describePlan({activityEntries})).toEqual([
+      '17:00 Gardening 60',
+      '18:00 Rest 15',
+      '18:15 Rest 30',
+    ]);
   });
 
   test('move earlier so that the plan ends by midnight', () => {
