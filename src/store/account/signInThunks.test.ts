@@ -60,6 +60,16 @@ it('accepts a padded upper-case address and a code with a space', async () => {
   expect(selectUser(device.getState())?.id).toBe(account.user.id);
 });
 
+it('signs in although the reminders cannot be cancelled', async () => {
+  jest
+    .spyOn(device.adapters.reminderScheduler, 'replaceSchedule')
+    .mockRejectedValue(new Error('Scheduler unavailable'));
+
+  await signIn(account);
+
+  expect(getStage()).toBe('eligibility');
+});
+
 it('signs in with a password that another device set', async () => {
   const otherDevice = await createAccountDevice(server, account);
   await otherDevice.dispatch(setPassword('a long password'));

@@ -9,20 +9,29 @@ import type {AppThunk} from '../types';
 import {sessionChanged} from './accountSlice';
 import {selectUser} from './selectors';
 
-/** Removes every stored key, the tokens and the scheduled reminders. */
+/**
+ * Removes the tokens and the scheduled reminders. Never rejects: a failure must
+ * not block a sign-in, and each launch with an empty storage repeats it.
+ */
+export function clearDataOutsideStorage(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, {adapters, session}) => {
+    await Promise.allSettled([
+      session.clearTokens(),
+      adapters.reminderScheduler.replaceSchedule([]),
+    ]);
+  };
+}
+
+/** Removes all of the user's data from the device. */
 export function wipeLocalData(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, {adapters, session, storageMutex}) =>
+  return (dispatch, _getState, {adapters: {storage}, storageMutex}) =>
     storageMutex.runExclusive(async () => {
-      const {storage, reminderScheduler} = adapters;
       const keys = await storage.getAllKeys().catch(throwStorageError);
       await storage.removeMany(keys).catch(throwStorageError);
       dispatch(localDataWiped());
       // Clearing the tokens aborts the session's signal while the mutex is
       // held, so a sync in flight cannot write afterwards.
-      await Promise.all([
-        session.clearTokens(),
-        reminderScheduler.replaceSchedule([]),
-      ]);
+      await dispatch(clearDataOutsideStorage());
     });
 }
 

@@ -1,3 +1,4 @@
+import {createTestAdapters} from '../../../test/adapters/createTestAdapters';
 import {buildPainEntry, TEST_DATE} from '../../../test/factories';
 import {
   createDevice,
@@ -7,7 +8,7 @@ import {
 import {buildLoggedDays} from '../../../test/store/loggedDays';
 import storageVersion1 from '../../../test/store/storageVersion1.json';
 import {listDates} from '../../utils/dates';
-import {selectUser} from '../account/selectors';
+import {selectExpiredSession, selectUser} from '../account/selectors';
 import {selectFullDiary} from '../entries/selectors';
 import {writeObjects} from '../persistence/jsonStorage';
 import {selectAppearance} from '../preferences/appearanceSlice';
@@ -109,7 +110,58 @@ it('reports a load error, not an expired session, when the tokens cannot be read
   );
 });
 
-it('discards tokens that outlived an uninstall', async () => {
+describe('a retry after a failed token read', () => {
+  async function launchWithUnreadableTokens() {
+    const {adapters, dispatch} = await createDevice();
+    await dispatch(saveRecord('painEntries', buildPainEntry()));
+    const readTokens = jest
+      .spyOn(adapters.tokenStorage, 'readTokens')
+      .mockRejectedValue(new Error('Keystore key missing'));
+    return {device: await launchDevice(adapters), readTokens};
+  }
+
+  it('restores the session if the read succeeds', async () => {
+    const {device, readTokens} = await launchWithUnreadableTokens();
+    readTokens.mockRestore();
+
+    await device.dispatch(loadAllData());
+
+    expect(selectAppStage(device.getState())).toBe('ready');
+  });
+
+  it('asks for a sign-in and keeps the queue if the read fails again', async () => {
+    const {device} = await launchWithUnreadableTokens();
+
+    await device.dispatch(loadAllData());
+
+    expect(selectAppStage(device.getState())).toBe('signedOut');
+    expect(selectExpiredSession(device.getState())?.unsentCount).toBe(1);
+  });
+});
+
+it('discards unreadable tokens that a backup restored to a new phone', async () => {
+  const adapters = createTestAdapters();
+  jest
+    .spyOn(adapters.tokenStorage, 'readTokens')
+    .mockRejectedValue(new Error('E_INTEGRITY_VIOLATION'));
+  const clearTokens = jest.spyOn(adapters.tokenStorage, 'clearTokens');
+
+  const device = await launchDevice(adapters);
+
+  expect(selectAppStage(device.getState())).toBe('signedOut');
+  expect(clearTokens).toHaveBeenCalledTimes(1);
+});
+
+it('cancels the reminders that an interrupted wipe left scheduled', async () => {
+  const adapters = createTestAdapters();
+  adapters.reminderScheduler.schedule = [{time: '09:00', title: '', body: ''}];
+
+  await launchDevice(adapters);
+
+  expect(adapters.reminderScheduler.schedule).toEqual([]);
+});
+
+it('discards tokens that persisted across an uninstall', async () => {
   const adapters = await createSeededAdapters();
   adapters.storage.values.clear();
 

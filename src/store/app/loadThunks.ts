@@ -1,4 +1,5 @@
 import {accountChanged, sessionChanged} from '../account/accountSlice';
+import {clearDataOutsideStorage} from '../account/signOutThunks';
 import {clockTicked} from '../clock/clockSlice';
 import {recomputeGuidance} from '../guidance/thunks';
 import {readSnapshot} from '../persistence/readSnapshot';
@@ -28,32 +29,49 @@ function loadPartitions(
   };
 }
 
-function restoreSnapshot(): AppThunk<Promise<void>> {
+/**
+ * Android can delete the keystore key. So if `isRetry`, unreadable tokens
+ * count as an expired session, whose sign-in keeps the unsent records.
+ */
+function restoreSession(isRetry: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {session}) => {
+    const hasSession = await session.restoreTokens().catch((error: unknown) => {
+      if (!isRetry) {
+        throw error;
+      }
+      return false;
+    });
+    dispatch(sessionChanged(hasSession));
+  };
+}
+
+function restoreSnapshot(isRetry: boolean): AppThunk<Promise<void>> {
   return (dispatch, _getState, {adapters, session, storageMutex}) =>
     storageMutex.runExclusive(async () => {
       // A sync in flight relies on the history that the snapshot unloads.
       session.abortRequests();
       const snapshot = await readSnapshot(adapters.storage);
-      const hasSession = await session.restoreTokens();
       if (snapshot) {
+        await dispatch(restoreSession(isRetry));
         dispatch(appearanceChanged(snapshot.appearance));
         dispatch(replicaChanged(snapshot.replica));
         dispatch(accountChanged(snapshot.account));
-        dispatch(sessionChanged(hasSession));
-      } else if (hasSession) {
-        // The iOS keychain outlives an uninstall, and a wipe can be interrupted.
-        await session.clearTokens();
+      } else {
+        // The iOS keychain persists across an uninstall or a restore from a
+        // backup, and a wipe can be interrupted.
+        await dispatch(clearDataOutsideStorage());
       }
     });
 }
 
 /** Loads the account, the queue and the months that Today needs. Never rejects. */
 export function loadLocalData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {getNow}) => {
+  return async (dispatch, getState, {getNow}) => {
+    const isRetry = getState().app.loadStatus === 'failed';
     dispatch(loadStatusChanged('loading'));
     dispatch(clockTicked(getNow().getTime()));
     try {
-      await dispatch(restoreSnapshot());
+      await dispatch(restoreSnapshot(isRetry));
       await dispatch(loadPartitions(selectUnloadedLaunchPartitions));
       dispatch(recomputeGuidance());
       dispatch(loadStatusChanged('loaded'));
