@@ -167,6 +167,28 @@ describe('after a refused refresh with 3 unsent entries', () => {
     expect(painEntries).toHaveLength(3);
   });
 
+  it('wipes them when the sign-in reports their account as deleted', async () => {
+    const {http} = await signInWithCode(server, account.user.email);
+    await http.delete('/account');
+
+    await expect(signIn(account)).rejects.toMatchObject({
+      code: 'accountDeleted',
+    });
+
+    expect(device.adapters.storage.values.size).toBe(0);
+  });
+
+  it('keeps them when the sign-in reports another account as deleted', async () => {
+    const otherAccount = await createAccount(server);
+    await otherAccount.http.delete('/account');
+
+    await expect(signIn(otherAccount)).rejects.toMatchObject({
+      code: 'accountDeleted',
+    });
+
+    expect(selectExpiredSession(device.getState())?.unsentCount).toBe(3);
+  });
+
   it('gives none of them to another user', async () => {
     const otherAccount = await createAccount(server);
     await signIn(otherAccount);

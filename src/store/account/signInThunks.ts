@@ -1,4 +1,5 @@
 import * as authService from '../../api/auth/authService';
+import {getErrorCode} from '../../utils/errors';
 import {writeObjects} from '../persistence/jsonStorage';
 import {createInitialValues} from '../persistence/readSnapshot';
 import type {AppThunk} from '../types';
@@ -38,6 +39,26 @@ function startSession({
   };
 }
 
+function signIn(
+  email: string,
+  sendRequest: () => Promise<authService.SignInResponse>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(startSession(await sendRequest()));
+    } catch (error) {
+      // A device whose session has expired gets no other notice of the deletion.
+      if (
+        getErrorCode(error) === 'accountDeleted' &&
+        selectUser(getState())?.email === email
+      ) {
+        await dispatch(wipeLocalData());
+      }
+      throw error;
+    }
+  };
+}
+
 export function requestCode(email: string): AppThunk<Promise<void>> {
   return (_dispatch, _getState, {http}) =>
     authService.requestCode(http, {email: normalizeEmail(email)});
@@ -49,7 +70,9 @@ export function verifyCode(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {http}) => {
     const body = {email: normalizeEmail(email), code: code.replace(/\s/g, '')};
-    await dispatch(startSession(await authService.verifyCode(http, body)));
+    await dispatch(
+      signIn(body.email, () => authService.verifyCode(http, body)),
+    );
   };
 }
 
@@ -59,6 +82,8 @@ export function signInWithPassword(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {http}) => {
     const body = {email: normalizeEmail(email), password};
-    await dispatch(startSession(await authService.verifyPassword(http, body)));
+    await dispatch(
+      signIn(body.email, () => authService.verifyPassword(http, body)),
+    );
   };
 }
