@@ -57,3 +57,7 @@ export const STARTER_CATEGORIES = {
 } as const satisfies Record<string, StarterCategory>;
 
 export type StarterCategoryKey = keyof typeof STARTER_CATEGORIES;
+
+export const STARTER_CATEGORY_KEYS = Object.keys(
+  STARTER_CATEGORIES,
+) as StarterCategoryKey[];

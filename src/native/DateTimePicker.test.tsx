@@ -30,8 +30,6 @@ const props = {
   onClose: jest.fn(),
 };
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('on iOS', () => {
   async function renderSpinner() {
     jest.replaceProperty(Platform, 'OS', 'ios');

@@ -8,7 +8,6 @@ const DATE_FORMATS = {
   longWithYear: 'dddd D MMMM YYYY',
   medium: 'ddd D MMM',
   short: 'D MMM',
-  shortWithYear: 'D MMM YYYY',
   weekday: 'ddd',
   dayOfMonth: 'D',
 } as const;

@@ -17,7 +17,7 @@ it.each([
   ],
   [
     'a generated block',
-    getGeneratedBlockId(USER_ID, '2026-01-12', 0),
+    getGeneratedBlockId(USER_ID, '2026-01-12', '0'),
     BLOCK_ID,
   ],
   [

@@ -18,7 +18,7 @@ export function getPlanId(userId: string, date: string): string {
 export function getGeneratedBlockId(
   userId: string,
   date: string,
-  blockKey: string | number,
+  blockKey: string,
 ): string {
   return uuidv5(`block/${date}/${blockKey}`, userId);
 }

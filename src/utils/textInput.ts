@@ -18,3 +18,7 @@ export function parseWholeNumber(
   const value = Number(digits);
   return value >= min && value <= max ? value : null;
 }
+
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}

@@ -6,7 +6,7 @@ import type {components} from '../schema';
 type PullResponse = components['schemas']['PullResponse'];
 export type PushResponse = components['schemas']['PushResponse'];
 
-/** Longer than the default, since a full page takes a while on a weak connection. */
+/** Longer than the default, to allow for a full page on a slow connection. */
 const SYNC_TIMEOUT_MS = 60_000;
 
 export async function pullRecords(

@@ -13,7 +13,7 @@ export interface StoredAccount {
 }
 
 interface AccountState {
-  /** Outlives an expired session. */
+  /** Kept when the session expires. */
   stored: StoredAccount | null;
   hasSession: boolean;
   /** Never persisted, because it reveals an eligibility answer. True is the safe default. */

@@ -1,5 +1,6 @@
 import * as authService from '../../api/auth/authService';
 import {getErrorCode} from '../../utils/errors';
+import {normalizeEmail} from '../../utils/textInput';
 import {writeObjects} from '../persistence/jsonStorage';
 import {createInitialValues} from '../persistence/readSnapshot';
 import type {AppThunk} from '../types';
@@ -11,10 +12,6 @@ import {
 import {updateStoredAccount} from './profileThunks';
 import {selectUser} from './selectors';
 import {wipeLocalData} from './signOutThunks';
-
-function normalizeEmail(email: string): string {
-  return email.trim().toLowerCase();
-}
 
 /** Keeps the store if it belongs to `user`, and otherwise replaces it with an empty one. */
 function startSession({

@@ -2,6 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 
 import {
   STARTER_CATEGORIES,
+  STARTER_CATEGORY_KEYS,
   type StarterCategoryKey,
 } from '../../constants/categories';
 import type {Category, RecordDraft} from '../../types/records';
@@ -11,8 +12,6 @@ import {loadStatusChanged} from '../app/appSlice';
 import {selectCategoriesById} from '../records/selectors';
 import {saveRecord, updateRecords} from '../records/thunks';
 import type {AppThunk} from '../types';
-
-const STARTER_KEYS = Object.keys(STARTER_CATEGORIES) as StarterCategoryKey[];
 
 function createStarterDraft(
   userId: string,
@@ -36,7 +35,7 @@ export function createStarterCategories(
       return;
     }
     const userId = selectUserId(getState());
-    const categories = STARTER_KEYS.map(key =>
+    const categories = STARTER_CATEGORY_KEYS.map(key =>
       createStarterDraft(userId, key, getName(key)),
     );
     try {

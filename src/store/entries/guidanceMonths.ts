@@ -11,8 +11,10 @@ import type {Partitions} from '../../sync/replica';
 import type {ActivityEntry, PainEntry} from '../../types/records';
 import {addDays} from '../../utils/dates';
 import {selectToday} from '../clock/clockSlice';
-import {selectPartitions} from '../records/selectors';
-import type {RootState} from '../types';
+import {
+  selectActivityPartitions,
+  selectPainPartitions,
+} from '../records/selectors';
 import {listLoggedDates} from './groupEntriesByDate';
 
 /** The margin covers entries that were logged at another UTC offset. */
@@ -76,11 +78,7 @@ function listRecentMonths(
 }
 
 export const selectGuidanceMonths = createSelector(
-  [
-    (state: RootState) => selectPartitions(state, 'activityEntries'),
-    (state: RootState) => selectPartitions(state, 'painEntries'),
-    selectToday,
-  ],
+  [selectActivityPartitions, selectPainPartitions, selectToday],
   (activities, pain, today) => {
     const baselineMonths = listBaselineMonths(activities, pain);
     return {

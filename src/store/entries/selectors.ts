@@ -12,8 +12,10 @@ import type {
 } from '../../types/records';
 import {
   listLiveRecords,
+  selectActivityPartitions,
   selectCategories,
   selectGoals,
+  selectPainPartitions,
   selectPartitions,
 } from '../records/selectors';
 import type {RootState} from '../types';
@@ -44,11 +46,6 @@ export interface DiaryRange {
   diary: Diary;
   isLoaded: boolean;
 }
-
-const selectActivityPartitions = (state: RootState) =>
-  selectPartitions(state, 'activityEntries');
-const selectPainPartitions = (state: RootState) =>
-  selectPartitions(state, 'painEntries');
 
 function listDayEntries<Item extends Entry>(
   partition: Partition<Item> | null,
@@ -88,9 +85,13 @@ export const selectLoggedDates = createSelector(
     );
     const dates: string[] = [];
     for (const month of months.sort().reverse()) {
-      const hasEnough = dates.length >= minimumCount;
-      if (hasEnough || activities[month] === null || pain[month] === null) {
-        return {dates, hasMore: true, isLoading: !hasEnough};
+      const hasMinimumCount = dates.length >= minimumCount;
+      if (
+        hasMinimumCount ||
+        activities[month] === null ||
+        pain[month] === null
+      ) {
+        return {dates, hasMore: true, isLoading: !hasMinimumCount};
       }
       const monthDates = union(
         listLoggedDates(activities[month]),

@@ -14,7 +14,7 @@ export function selectExercise(
   return selectExercises(state)?.find(({id}) => id === exerciseId);
 }
 
-/** Returns the relaxation exercise that asks for the fewest steps other than paced breathing. */
+/** Returns the relaxation exercise with the fewest steps other than paced breathing. */
 export function selectFlareExercise(state: RootState): Exercise | undefined {
   return minBy(
     selectExercises(state)?.filter(({kind}) => kind === 'relaxation'),

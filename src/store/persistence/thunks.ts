@@ -1,4 +1,4 @@
-/** Every change is persisted first and dispatched second, so the state never runs ahead of the storage. */
+/** Every change is persisted first and dispatched second, so the state holds no unpersisted change. */
 import {assertNotAborted} from '../../api/session';
 import type {Partition, Replica} from '../../sync/replica';
 import type {SyncedRecord} from '../../types/records';

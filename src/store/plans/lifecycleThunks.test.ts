@@ -23,7 +23,7 @@ test('generates no plan after 6 days', async () => {
   expect(await getReconciledPlan(buildLoggedDays(6))).toBeUndefined();
 });
 
-test('generates a draft after 7 days, with an updatedAt that any edit beats', async () => {
+test('generates a draft after 7 days, with an updatedAt that any edit supersedes', async () => {
   expect(await getReconciledPlan(buildLoggedDays(7))).toMatchObject({
     status: 'draft',
     updatedAt: GENERATED_UPDATED_AT,
@@ -79,7 +79,7 @@ test.each([
   ]);
 });
 
-test('closes a plan with an updatedAt that a later edit on another device beats', async () => {
+test('closes a plan with an updatedAt that a later edit on another device supersedes', async () => {
   const date = '2026-01-11';
   const store = await createPlanStore(
     buildPlannedDay({date, updatedAt: `${date}T09:00:00.000Z`}),

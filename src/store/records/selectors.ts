@@ -4,8 +4,10 @@ import sortBy from 'lodash/sortBy';
 import {findRecord, getMonth, UNDATED_PARTITION} from '../../sync/partitions';
 import type {Partition, Partitions} from '../../sync/replica';
 import type {
+  ActivityEntry,
   Category,
   CollectionName,
+  PainEntry,
   Plan,
   RecordByCollection,
   SyncedRecord,
@@ -27,6 +29,16 @@ export function selectPartitions<Name extends CollectionName>(
   collection: Name,
 ): Partitions<RecordByCollection[Name]> {
   return state.replica.collections[collection].partitions;
+}
+
+export function selectActivityPartitions(
+  state: RootState,
+): Partitions<ActivityEntry> {
+  return selectPartitions(state, 'activityEntries');
+}
+
+export function selectPainPartitions(state: RootState): Partitions<PainEntry> {
+  return selectPartitions(state, 'painEntries');
 }
 
 function selectUndatedRecords<Name extends CollectionName>(
