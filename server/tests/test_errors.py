@@ -71,3 +71,10 @@ def test_debug_logs_have_no_address_code_token_or_password(build_app, monkeypatc
     assert "SMTP delivery failed" in output
     for secret in (EMAIL, code, PASSWORD, device.access_token, device.refresh_token):
         assert secret not in output
+
+
+def test_push_with_an_unknown_collection_names_it(device):
+    response = device.send_request("POST", "/sync", json={"painEntry": [build_pain_entry()]})
+
+    assert get_error(response) == (422, "validation_failed")
+    assert list(response.json["error"]["fields"]) == ["painEntry"]

@@ -1,6 +1,6 @@
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, WrapValidator
+from pydantic import ConfigDict, Field, WrapValidator
 
 from evenday.errors import ErrorDetail
 from evenday.schemas import ApiSchema, ResponseSchema
@@ -39,6 +39,9 @@ class PullResponse(RecordSet):
 
 class PushRequest(ApiSchema):
     """At most 500 records in total. Each is validated separately and gets its own result."""
+
+    # Ignoring a misspelt collection would drop its records without an error.
+    model_config = ConfigDict(extra="forbid")
 
     goals: list[Unvalidated[Goal]] = Field(default_factory=list)
     categories: list[Unvalidated[Category]] = Field(default_factory=list)
