@@ -21,9 +21,14 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const bottomPadding = {paddingBottom: useBottomPadding()};
   const refreshControlProps = useRefreshControlProps(onRefresh);
+  const header = title !== undefined && (
+    <ScreenHeader title={title} {...headerProps} />
+  );
+  const isHeaderFixed = headerProps.onBack !== undefined;
 
   return (
     <ScreenFrame>
+      {isHeaderFixed && <View className="px-3 pb-2.5">{header}</View>}
       <ScrollView
         className="flex-1"
         contentContainerClassName="grow"
@@ -34,9 +39,7 @@ export function Screen({
         <View
           className="grow gap-2.5 px-3"
           style={footer ? undefined : bottomPadding}>
-          {title !== undefined && (
-            <ScreenHeader title={title} {...headerProps} />
-          )}
+          {!isHeaderFixed && header}
           {children}
         </View>
       </ScrollView>

@@ -38,7 +38,9 @@ export function ScreenHeader({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="secondary">{subtitle}</AppText>
+          <AppText variant="secondary" isScaleCapped>
+            {subtitle}
+          </AppText>
         )}
       </View>
       {action}
