@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {Button} from '../src/components/Button';
 import {useGoals} from '../src/hooks/goals/useGoals';
 import {buildGoal} from './factories';
+import {pressButton} from './interactions';
 import {renderApp, renderScreen} from './render';
 
 const records = {goals: [buildGoal({text: 'Swim'})]};
@@ -31,7 +32,7 @@ test('renderScreen loads the records before the first render', async () => {
 test('renderScreen records navigation actions', async () => {
   const {navigationActions} = await renderScreen(FirstGoalButton, {records});
 
-  await fireEvent.press(screen.getByRole('button', {name: 'Swim'}));
+  await pressButton('Swim');
 
   expect(navigationActions).toMatchObject([{payload: {name: 'Goals'}}]);
 });

@@ -1,6 +1,7 @@
-import {act, render} from '@testing-library/react-native';
-import {AppState, type AppStateStatus} from 'react-native';
+import {render} from '@testing-library/react-native';
+import type {AppStateStatus} from 'react-native';
 
+import {emitAppState} from '../../../test/interactions';
 import {advanceTime} from '../../../test/render';
 import {createSeededAdapters} from '../../../test/store/devices';
 import {AppProviders} from '../../AppProviders';
@@ -47,11 +48,7 @@ it.each<[AppStateStatus, boolean]>([
 ])('maps the app state %s to isForeground %s', async (status, expected) => {
   const store = await renderLifecycle();
 
-  await act(() =>
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.forEach(([, listener]) => listener(status)),
-  );
+  await emitAppState(status);
 
   expect(store.getState().app.isForeground).toBe(expected);
 });

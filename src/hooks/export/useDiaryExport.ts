@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
+import {useSubmission} from '../../components/form/useSubmission';
 import {showToast} from '../../components/toast/showToast';
 import {useAdapters} from '../../contexts/AdaptersContext';
 import {useCategoriesById} from '../categories/useCategories';
 import {useToday} from '../clock/useToday';
 import {useLoadFullDiary} from '../entries/useLoadFullDiary';
 import {useLoggedDates} from '../entries/useLoggedDates';
-import {useSubmission} from '../forms/useSubmission';
 import {createDiaryCsv} from './diaryCsv';
 
 interface DiaryExport {

@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 
 import {createTestAdapters} from '../../../test/adapters/createTestAdapters';
 import {buildReminder} from '../../../test/factories';
-import {advanceTime, renderScreen} from '../../../test/render';
+import {emitAppState} from '../../../test/interactions';
+import {renderScreen} from '../../../test/render';
 import {useReminderLifecycle} from './useReminderLifecycle';
 
 const TIMES = ['09:00', '14:00', '20:00'];
@@ -28,14 +28,6 @@ async function launchWithReminders() {
   return {adapters, scheduler: adapters.reminderScheduler};
 }
 
-async function resumeApp() {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () =>
-    subscriptions.forEach(([, listener]) => listener('active')),
-  );
-  await advanceTime(0);
-}
-
 it('schedules each reminder with text that reveals nothing about health', async () => {
   const {scheduler} = await launchWithReminders();
 
@@ -58,7 +50,7 @@ it('restores the schedule on foreground', async () => {
   const {scheduler} = await launchWithReminders();
   scheduler.schedule = [];
 
-  await resumeApp();
+  await emitAppState('active');
 
   expect(scheduler.schedule).toEqual(EXPECTED_SCHEDULE);
 });
@@ -67,7 +59,7 @@ it('empties the schedule once the permission is revoked', async () => {
   const {scheduler} = await launchWithReminders();
   scheduler.permission = 'denied';
 
-  await resumeApp();
+  await emitAppState('active');
 
   expect(scheduler.schedule).toEqual([]);
 });
@@ -80,16 +72,17 @@ it('keeps the schedule when the app closes', async () => {
   expect(scheduler.schedule).toEqual(EXPECTED_SCHEDULE);
 });
 
-it('reports a scheduling failure', async () => {
-  const {scheduler} = await launchWithReminders();
-  jest
-    .spyOn(scheduler, 'replaceSchedule')
-    .mockRejectedValue(new Error('failure'));
+it.each(['getPermission', 'replaceSchedule'] as const)(
+  'reports a failure of %s',
+  async method => {
+    const {scheduler} = await launchWithReminders();
+    jest.spyOn(scheduler, method).mockRejectedValue(new Error('failure'));
 
-  await resumeApp();
+    await emitAppState('active');
 
-  expect(screen.getByText(/couldn’t set your reminders/)).toBeOnTheScreen();
-});
+    expect(screen.getByText(/couldn’t set your reminders/)).toBeOnTheScreen();
+  },
+);
 
 it('opens Log pain when a notification is pressed', async () => {
   const {scheduler} = await launchWithReminders();

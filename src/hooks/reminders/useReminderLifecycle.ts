@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 
@@ -24,15 +24,24 @@ export function useReminderLifecycle(): void {
   const {access} = useReminderAccess();
   const reminders = useReminders();
 
+  const reportFailure = useCallback(
+    () => showToast({message: t('reminders.scheduleFailed'), isError: true}),
+    [t],
+  );
+
   useEffect(() => {
-    dispatch(refreshReminderAccess());
+    function refreshAccess(): void {
+      dispatch(refreshReminderAccess()).catch(reportFailure);
+    }
+
+    refreshAccess();
     const subscription = AppState.addEventListener('change', status => {
       if (status === 'active') {
-        dispatch(refreshReminderAccess());
+        refreshAccess();
       }
     });
     return () => subscription.remove();
-  }, [dispatch]);
+  }, [dispatch, reportFailure]);
 
   // Each refresh replaces `access`, so this also runs on every foreground.
   useEffect(() => {
@@ -44,10 +53,8 @@ export function useReminderLifecycle(): void {
     const content = t('reminders.notification', {returnObjects: true});
     reminderScheduler
       .replaceSchedule(times.map(time => ({time, ...content})))
-      .catch(() =>
-        showToast({message: t('reminders.scheduleFailed'), isError: true}),
-      );
-  }, [access, reminders, reminderScheduler, t]);
+      .catch(reportFailure);
+  }, [access, reminders, reminderScheduler, reportFailure, t]);
 
   useEffect(
     () => reminderScheduler.onNotificationPress(() => openPainSheet()),

@@ -1,11 +1,17 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildActivityEntry,
   buildCategory,
   buildGoal,
 } from '../../../test/factories';
-import {doubleTapButton, pressButton} from '../../../test/interactions';
+import {
+  doubleTapButton,
+  pressButton,
+  pressSheetButton,
+  selectRadio,
+  typeText,
+} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {CATEGORY_ICON_NAMES} from '../../components/categoryIcons';
 import {CATEGORY_COLOURS} from '../../constants/categories';
@@ -28,17 +34,13 @@ async function renderCategories(records: Partial<RecordSet> = {}) {
 
 async function renderWalkingSheet(records: Partial<RecordSet> = {}) {
   const rendered = await renderCategories({categories: [walking], ...records});
-  await pressButton('Walking');
+  await pressSheetButton('Walking');
   return rendered;
-}
-
-async function enterName(name: string) {
-  await fireEvent.changeText(screen.getByLabelText('Name'), name);
 }
 
 async function startNewCategory(name: string) {
   await pressButton('New category');
-  await enterName(name);
+  await typeText('Name', name);
 }
 
 test('shows the empty state without active categories', async () => {
@@ -51,7 +53,7 @@ test('creates a category with a type, a colour and an icon', async () => {
   const {getCategories} = await renderCategories();
   await startNewCategory(' Dog  walk ');
   for (const name of ['Moderate', 'Gold', 'Dog']) {
-    await fireEvent.press(screen.getByRole('radio', {name}));
+    await selectRadio(name);
   }
 
   await pressButton('Save');
@@ -70,7 +72,7 @@ test('creates a category with a type, a colour and an icon', async () => {
 test('describes the selected type', async () => {
   await renderWalkingSheet();
 
-  await fireEvent.press(screen.getByRole('radio', {name: 'Demanding'}));
+  await selectRadio('Demanding');
 
   expect(screen.getByText(/^Hard work/)).toBeOnTheScreen();
 });
@@ -83,7 +85,7 @@ test.each(['Hiking', 'WALKING', 'a'.repeat(40)])(
   'renames a category to %s',
   async name => {
     const {getCategories} = await renderWalkingSheet();
-    await enterName(name);
+    await typeText('Name', name);
 
     await pressButton('Save');
 
@@ -120,7 +122,7 @@ test.each(['Save', 'Archive'])(
   'a failed %s shows an error and keeps the input',
   async buttonName => {
     const {storage} = await renderWalkingSheet({activityEntries});
-    await enterName('Hiking');
+    await typeText('Name', 'Hiking');
     storage.failOnce('write');
 
     await pressButton(buttonName);
@@ -132,7 +134,7 @@ test.each(['Save', 'Archive'])(
 
 test('asks before discarding unsaved input', async () => {
   await renderWalkingSheet();
-  await enterName('Hiking');
+  await typeText('Name', 'Hiking');
 
   await pressButton('Close');
 
@@ -142,7 +144,7 @@ test('asks before discarding unsaved input', async () => {
 test('deletes an unused category, with Undo', async () => {
   const {getCategories} = await renderWalkingSheet();
 
-  await pressButton('Delete');
+  await pressSheetButton('Delete');
   expect(getCategories()).toEqual([]);
 
   await pressButton('Undo');
@@ -162,7 +164,7 @@ test.each([
 test('archives a category, with Undo', async () => {
   const {getCategories} = await renderWalkingSheet({activityEntries});
 
-  await pressButton('Archive');
+  await pressSheetButton('Archive');
   expect(getCategories()).toMatchObject([{archived: true}]);
 
   await pressButton('Undo');
@@ -171,9 +173,9 @@ test('archives a category, with Undo', async () => {
 
 test('Archive keeps unsaved edits', async () => {
   const {getCategories} = await renderWalkingSheet({activityEntries});
-  await enterName('Hiking');
+  await typeText('Name', 'Hiking');
 
-  await pressButton('Archive');
+  await pressSheetButton('Archive');
 
   expect(getCategories()).toMatchObject([{name: 'Hiking', archived: true}]);
 });

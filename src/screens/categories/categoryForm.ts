@@ -6,6 +6,12 @@ export type CategoryFormValues = Pick<
   'id' | 'name' | 'type' | 'colour' | 'icon' | 'archived'
 >;
 
+export function normalizeFormValues(
+  values: CategoryFormValues,
+): CategoryFormValues {
+  return {...values, name: collapseWhitespace(values.name)};
+}
+
 function getComparisonKey(name: string): string {
   return collapseWhitespace(name).normalize('NFKC').toLowerCase();
 }

@@ -1,4 +1,4 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 
 import {createTestAdapters} from '../../../test/adapters/createTestAdapters';
 import {buildTwoWeekDiary} from '../../../test/diary/buildTwoWeekDiary';
@@ -9,8 +9,12 @@ import {
   repeatPain,
 } from '../../../test/diary/entries';
 import {TEST_DATE} from '../../../test/factories';
-import {pressButton} from '../../../test/interactions';
-import {pressSheetButton} from '../../../test/loggingSteps';
+import {
+  pickInstant,
+  pressButton,
+  pressSheetButton,
+  typeText,
+} from '../../../test/interactions';
 import {advanceTime, renderScreen} from '../../../test/render';
 import {setTimeZone} from '../../../test/timeZone';
 import {listDates, MS_PER_MINUTE} from '../../utils/dates';
@@ -125,11 +129,7 @@ describe('date selection', () => {
     await renderScreen(DiaryScreen, {records: {painEntries}});
 
     await pressButton(/choose another date/);
-    await fireEvent(
-      screen.getByLabelText('Go to date'),
-      'change',
-      new Date('2019-05-03T12:00:00Z'),
-    );
+    await pickInstant('Go to date', '2019-05-03T12:00:00Z');
 
     expect(await screen.findByText('Thursday 2 May 2019')).toBeOnTheScreen();
     expect(screen.queryByText('Sunday 11 January')).toBeNull();
@@ -140,7 +140,7 @@ test('a forgotten entry is added to a past day', async () => {
   await renderScreen(DiaryScreen, {records, params: {date: '2026-01-09'}});
 
   await pressButton('Log pain');
-  await fireEvent.changeText(await screen.findByLabelText('Pain level'), '7');
+  await typeText('Pain level', '7');
   await pressSheetButton('Save');
 
   expect(getSelectedDay().getByText('Average pain 7.0')).toBeOnTheScreen();

@@ -1,10 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {buildTriggerDiary} from '../../../test/diary/buildTriggerDiary';
 import {buildTwoWeekDiary} from '../../../test/diary/buildTwoWeekDiary';
 import {gardening} from '../../../test/diary/categories';
 import {buildGoal} from '../../../test/factories';
-import {pressButton} from '../../../test/interactions';
+import {pressButton, selectRadio} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import type {RecordSet} from '../../types/records';
 import {SummaryScreen} from './SummaryScreen';
@@ -29,7 +29,7 @@ test.each([
 
 test('the period can be changed', async () => {
   await renderSummary(buildTwoWeekDiary({}, {}));
-  await fireEvent.press(screen.getByRole('radio', {name: '30 days'}));
+  await selectRadio('30 days');
   expect(
     screen.getByText('14 Dec to 12 Jan • 14 days logged'),
   ).toBeOnTheScreen();

@@ -11,11 +11,11 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CheckboxRow} from '../../components/CheckboxRow';
 import {ErrorNotice} from '../../components/ErrorNotice';
+import {useSubmission} from '../../components/form/useSubmission';
 import {IconTile} from '../../components/IconTile';
 import {Illustration} from '../../components/illustrations/Illustration';
 import {ListRow} from '../../components/ListRow';
 import {useOnboarding} from '../../hooks/account/useOnboarding';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import {OnboardingStep} from './components/OnboardingStep';
 
 const OVERVIEW_ROWS = [

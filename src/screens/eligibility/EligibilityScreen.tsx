@@ -1,5 +1,4 @@
-import {Fragment} from 'react';
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
@@ -7,17 +6,17 @@ import {Divider} from 'react-native-paper';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ErrorNotice} from '../../components/ErrorNotice';
+import {useSubmission} from '../../components/form/useSubmission';
 import {useOnboarding} from '../../hooks/account/useOnboarding';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import {OnboardingStep} from './components/OnboardingStep';
 import {QuestionField} from './components/QuestionField';
 import {SignOutRow} from './components/SignOutRow';
 import {
+  type Answers,
   hasDisqualifyingAnswer,
   needsCrisisAdvice,
   QUESTIONS,
 } from './eligibility';
-import type {Answers} from './eligibility';
 
 export function EligibilityScreen(): ReactElement {
   const {t} = useTranslation(['eligibility', 'common']);

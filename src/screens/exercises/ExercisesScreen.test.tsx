@@ -1,8 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {buildExercise} from '../../../test/exercises/library';
 import {renderExerciseScreen} from '../../../test/exercises/renderExerciseScreen';
 import {buildActivityEntry} from '../../../test/factories';
+import {pressButton, selectRadio} from '../../../test/interactions';
 import {advanceTime, renderScreen} from '../../../test/render';
 import {fetchExerciseLibrary} from '../../api/exercises/exercisesService';
 import {useExerciseRefresh} from '../../hooks/exercises/useExerciseRefresh';
@@ -29,7 +30,7 @@ test('lists only the selected kind', async () => {
     ],
   });
 
-  await fireEvent.press(screen.getByRole('radio', {name: 'Relaxation'}));
+  await selectRadio('Relaxation');
 
   expect(screen.getByText('Calm')).toBeOnTheScreen();
   expect(screen.queryByText('Shoulder rolls')).toBeNull();
@@ -38,9 +39,7 @@ test('lists only the selected kind', async () => {
 test('a row opens its exercise', async () => {
   const {navigationActions} = await renderExerciseScreen(ExercisesScreen);
 
-  await fireEvent.press(
-    screen.getByRole('button', {name: 'Shoulder rolls, 4 min • Sitting'}),
-  );
+  await pressButton('Shoulder rolls, 4 min • Sitting');
 
   expect(navigationActions).toMatchObject([
     {payload: {name: 'ExerciseDetail', params: {exerciseId: 'shoulder-rolls'}}},
@@ -99,7 +98,7 @@ test.each([
   fetchLibrary.mockImplementation(createResponse);
   await renderScreen(UncachedScreen);
 
-  await fireEvent.press(screen.getByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

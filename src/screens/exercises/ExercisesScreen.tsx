@@ -1,15 +1,15 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, View} from 'react-native';
 
 import {Card} from '../../components/Card';
+import {useErrorMessage} from '../../components/form/useErrorMessage';
 import {ScreenFrame, useBottomPadding} from '../../components/ScreenFrame';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {showToast} from '../../components/toast/showToast';
 import {useRefreshControlProps} from '../../components/useRefreshControlProps';
 import {useExerciseLibrary} from '../../hooks/exercises/useExerciseLibrary';
-import {useErrorMessage} from '../../hooks/forms/useErrorMessage';
 import {useAppTheme} from '../../themes/appTheme';
 import type {ExerciseKind} from '../../types/exercises';
 import {ExerciseRow} from './components/ExerciseRow';

@@ -1,8 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import {buildCategory, buildGoal} from '../../../test/factories';
-import {doubleTapButton, pressButton} from '../../../test/interactions';
+import {
+  doubleTapButton,
+  pressButton,
+  pressSheetButton,
+  selectRadio,
+  typeText,
+} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {selectGoals} from '../../store/records/selectors';
 import type {Goal} from '../../types/records';
@@ -28,17 +34,9 @@ async function renderGoals(goals: Goal[] = []) {
   };
 }
 
-async function enterText(text: string) {
-  await fireEvent.changeText(screen.getByLabelText('Your goal'), text);
-}
-
-async function enterMinutes(minutes: string) {
-  await fireEvent.changeText(screen.getByLabelText(/^Minutes a day/), minutes);
-}
-
 async function startNewGoal(text: string) {
   await pressButton('Add a goal');
-  await enterText(text);
+  await typeText('Your goal', text);
 }
 
 test('shows the empty state without goals', async () => {
@@ -68,8 +66,8 @@ test.each([
 ])('saves a category with minutes %j', async (minutes, targetMinutesPerDay) => {
   const {getGoals} = await renderGoals();
   await startNewGoal('Walk');
-  await fireEvent.press(screen.getByRole('radio', {name: 'Walking'}));
-  await enterMinutes(minutes);
+  await selectRadio('Walking');
+  await typeText(/^Minutes a day/, minutes);
 
   await pressButton('Save');
 
@@ -97,7 +95,7 @@ test.each([
 ])('rejects %s inline', async (_title, text, minutes, expectedMessage) => {
   const {getGoals} = await renderGoals();
   await startNewGoal(text);
-  await enterMinutes(minutes);
+  await typeText(/^Minutes a day/, minutes);
 
   await pressButton('Save');
 
@@ -128,7 +126,7 @@ test('a failed save shows an error and keeps the input', async () => {
 test('editing the text keeps the other fields', async () => {
   const {getGoals} = await renderGoals([walkingGoal]);
   await pressButton('Walk to the park, Walking • 30 min a day');
-  await enterText('Walk to the shops');
+  await typeText('Your goal', 'Walk to the shops');
 
   await pressButton('Save');
 
@@ -151,8 +149,8 @@ test('the category and the minutes can be removed', async () => {
 
 test('Undo restores a deleted goal at its index', async () => {
   const {getGoals} = await renderGoals(buildGoals(3));
-  await pressButton('Goal 1');
-  await pressButton('Delete');
+  await pressSheetButton('Goal 1');
+  await pressSheetButton('Delete');
   expect(getGoals()).toHaveLength(2);
 
   await pressButton('Undo');

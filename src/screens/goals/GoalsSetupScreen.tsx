@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {ErrorNotice} from '../../components/ErrorNotice';
+import {useSubmission} from '../../components/form/useSubmission';
 import {MAX_GOAL_COUNT} from '../../constants/limits';
 import {useOnboarding} from '../../hooks/account/useOnboarding';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import {useGoals} from '../../hooks/goals/useGoals';
 import {OnboardingStep} from '../eligibility/components/OnboardingStep';
 import {GoalsEditor} from './components/GoalsEditor';

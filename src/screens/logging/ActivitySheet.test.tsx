@@ -6,14 +6,15 @@ import {
   buildPlan,
   buildPlanBlock,
 } from '../../../test/factories';
-import {doubleTapButton, pressButton} from '../../../test/interactions';
 import {
-  getDiary,
-  LoggingScreen,
+  doubleTapButton,
+  pickInstant,
+  pressButton,
   pressSheetButton,
   selectRadio,
   typeText,
-} from '../../../test/loggingSteps';
+} from '../../../test/interactions';
+import {getDiary, LoggingScreen} from '../../../test/loggingSteps';
 import {renderScreen} from '../../../test/render';
 import type {RecordSet} from '../../types/records';
 
@@ -85,11 +86,7 @@ test('a future start is refused inline', async () => {
   const {store} = await startWalkingEntry();
   await pressButton(/Change$/);
   await pressButton('11:30');
-  await fireEvent(
-    screen.getByLabelText('Started at'),
-    'change',
-    new Date('2026-01-12T12:01:00Z'),
-  );
+  await pickInstant('Started at', '2026-01-12T12:01:00Z');
   await pressSheetButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
   expect(getDiary(store).activityEntries).toEqual([]);

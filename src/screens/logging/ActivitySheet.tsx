@@ -1,15 +1,17 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {CheckboxRow} from '../../components/CheckboxRow';
 import {FormTextField} from '../../components/FormTextField';
+import {FormSheet} from '../../components/sheet/FormSheet';
 import type {SheetControl} from '../../components/sheet/useSheet';
+import type {SheetWrite} from '../../components/sheet/useSheetSubmission';
 import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
 import {useNow} from '../../hooks/clock/useNow';
 import {useTimeFormatter} from '../../hooks/formatting/useTimeFormatter';
+import {useActivitySavedToast} from '../../hooks/logging/useActivitySavedToast';
 import {useOverlappingEntry} from '../../hooks/logging/useOverlappingEntry';
 import {useMatchingBlock} from '../../hooks/plans/useMatchingBlock';
 import type {ActivityEntry} from '../../types/records';
@@ -17,12 +19,10 @@ import {parseTime} from '../../utils/dates';
 import {createRecordId} from '../../utils/recordIds';
 import {ActivityAmountFields} from './components/ActivityAmountFields';
 import {CategoryPicker} from './components/CategoryPicker';
-import {EntrySheet} from './components/EntrySheet';
 import {EntryTimeField} from './components/EntryTimeField';
 import {OverlapNotice} from './components/OverlapNotice';
 import {normalizeNote, useEntryFormRules} from './entryForm';
 import {getActivityInterval, useActivityForm} from './useActivityForm';
-import {useActivitySavedToast} from './useActivitySavedToast';
 import {useEntryWriter} from './useEntryWriter';
 
 interface ActivitySheetProps extends EntrySheetParams<ActivityEntry> {
@@ -40,11 +40,7 @@ export function ActivitySheet({
   const formatTime = useTimeFormatter();
   const rules = useEntryFormRules();
   const showActivitySavedToast = useActivitySavedToast();
-  const {saveEntry, deleteEntry} = useEntryWriter(
-    'activityEntries',
-    sheet,
-    entry,
-  );
+  const {saveEntry, deleteEntry} = useEntryWriter('activityEntries', entry);
   const [entryId] = useState(() => entry?.id ?? createRecordId());
   const [shouldCompleteBlock, setShouldCompleteBlock] = useState(true);
 
@@ -72,7 +68,7 @@ export function ActivitySheet({
     durationMin: interval.durationMin,
   });
 
-  function saveActivityEntry(): Promise<void> {
+  function saveActivityEntry(): SheetWrite {
     const completedBlock = shouldCompleteBlock ? matchingBlock : null;
     return saveEntry(
       {
@@ -89,11 +85,12 @@ export function ActivitySheet({
   }
 
   return (
-    <EntrySheet
+    <FormSheet
       control={sheet}
       title={t('activity.title')}
       hasUnsavedInput={hasUnsavedInput}
-      onSave={form.handleSubmit(saveActivityEntry)}
+      handleSubmit={form.handleSubmit}
+      onSave={saveActivityEntry}
       onDelete={deleteEntry}>
       <CategoryPicker
         value={categoryField.value}
@@ -135,6 +132,6 @@ export function ActivitySheet({
         icon={Pencil}
         multiline
       />
-    </EntrySheet>
+    </FormSheet>
   );
 }

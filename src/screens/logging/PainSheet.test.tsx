@@ -1,13 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildPainEntry} from '../../../test/factories';
-import {doubleTapButton, pressButton} from '../../../test/interactions';
 import {
-  getDiary,
-  LoggingScreen,
+  doubleTapButton,
+  pressButton,
   pressSheetButton,
   typeText,
-} from '../../../test/loggingSteps';
+} from '../../../test/interactions';
+import {getDiary, LoggingScreen} from '../../../test/loggingSteps';
 import {renderScreen} from '../../../test/render';
 import {setTimeZone} from '../../../test/timeZone';
 

@@ -1,21 +1,25 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {FormTextField} from '../../components/FormTextField';
+import {FormSheet} from '../../components/sheet/FormSheet';
 import type {SheetControl} from '../../components/sheet/useSheet';
+import type {SheetWrite} from '../../components/sheet/useSheetSubmission';
 import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
 import {useNow} from '../../hooks/clock/useNow';
 import type {PainEntry} from '../../types/records';
 import {createEntryTime} from '../../utils/entryTime';
 import {createRecordId} from '../../utils/recordIds';
-import {EntrySheet} from './components/EntrySheet';
 import {EntryTimeField} from './components/EntryTimeField';
 import {PainLevelField} from './components/PainLevelField';
-import {getInitialTime, normalizeNote, useEntryFormRules} from './entryForm';
-import type {EntryFormValues} from './entryForm';
+import {
+  type EntryFormValues,
+  getInitialTime,
+  normalizeNote,
+  useEntryFormRules,
+} from './entryForm';
 import {parsePainLevel} from './painLevels';
 import {useEntryWriter} from './useEntryWriter';
 
@@ -31,7 +35,7 @@ export function PainSheet({
   const {t} = useTranslation('logging');
   const now = useNow();
   const rules = useEntryFormRules();
-  const {saveEntry, deleteEntry} = useEntryWriter('painEntries', sheet, entry);
+  const {saveEntry, deleteEntry} = useEntryWriter('painEntries', entry);
   const [entryId] = useState(() => entry?.id ?? createRecordId());
 
   const {control, handleSubmit, formState} = useForm<PainFormValues>({
@@ -58,27 +62,31 @@ export function PainSheet({
     rules: rules.time,
   });
 
-  async function savePainEntry(values: PainFormValues): Promise<void> {
+  function savePainEntry(values: PainFormValues): SheetWrite {
     const {timestamp, utcOffsetMin} =
       values.time ?? createEntryTime(new Date());
     const level = parsePainLevel(values.level);
-    if (level !== null) {
-      await saveEntry({
-        id: entryId,
-        at: timestamp,
-        utcOffsetMin,
-        level,
-        note: normalizeNote(values.note),
-      });
+    if (level === null) {
+      throw new RangeError(
+        `level must be from 0 to 10, received "${values.level}"`,
+      );
     }
+    return saveEntry({
+      id: entryId,
+      at: timestamp,
+      utcOffsetMin,
+      level,
+      note: normalizeNote(values.note),
+    });
   }
 
   return (
-    <EntrySheet
+    <FormSheet
       control={sheet}
       title={t(timeField.value ? 'pain.pastTitle' : 'pain.title')}
       hasUnsavedInput={entry ? isDirty : dirtyFields.note === true}
-      onSave={handleSubmit(savePainEntry)}
+      handleSubmit={handleSubmit}
+      onSave={savePainEntry}
       onDelete={deleteEntry}>
       <PainLevelField
         value={levelField.value}
@@ -101,6 +109,6 @@ export function PainSheet({
         icon={Pencil}
         multiline
       />
-    </EntrySheet>
+    </FormSheet>
   );
 }

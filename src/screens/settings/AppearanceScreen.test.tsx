@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../test/interactions';
+import {selectRadio} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {BASE_COLORS} from '../../themes/palettes';
 import {AppearanceScreen} from './AppearanceScreen';
@@ -8,7 +8,7 @@ import {AppearanceScreen} from './AppearanceScreen';
 it('applies the dark theme immediately', async () => {
   await renderScreen(AppearanceScreen);
 
-  await pressControl('Dark', 'radio');
+  await selectRadio('Dark');
 
   expect(screen.getByText('Appearance')).toHaveStyle({
     color: BASE_COLORS.dark.text,
@@ -17,8 +17,8 @@ it('applies the dark theme immediately', async () => {
 
 it('keeps the mode and the accent after a restart', async () => {
   const {adapters} = await renderScreen(AppearanceScreen);
-  await pressControl('Light', 'radio');
-  await pressControl('Purple', 'radio');
+  await selectRadio('Light');
+  await selectRadio('Purple');
   await screen.unmount();
 
   await renderScreen(AppearanceScreen, {adapters, isSeeded: false});

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ErrorNotice} from '../../components/ErrorNotice';
+import {useSubmission} from '../../components/form/useSubmission';
 import {Screen} from '../../components/Screen';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import {useAppearance} from '../../hooks/preferences/useAppearance';
 import {createAppTheme, useAppTheme} from '../../themes/appTheme';
 import type {ColorScheme} from '../../themes/palettes';

@@ -1,7 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {buildPainEntry} from '../../../test/factories';
-import {pressButton} from '../../../test/interactions';
+import {
+  pressButton,
+  pressSheetButton,
+  typeText,
+} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {requestAccountDeletion} from '../../api/account/accountService';
 import {DeleteAccountScreen} from './DeleteAccountScreen';
@@ -10,11 +14,8 @@ jest.mock('../../api/account/accountService');
 
 async function submitConfirmation(text: string) {
   await renderScreen(DeleteAccountScreen);
-  await pressButton('Continue to delete');
-  await fireEvent.changeText(
-    screen.getByLabelText('Type DELETE to confirm'),
-    text,
-  );
+  await pressSheetButton('Continue to delete');
+  await typeText('Type DELETE to confirm', text);
   await pressButton('Delete my account');
 }
 

@@ -1,6 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {pressButton} from '../../../test/interactions';
+import {pressButton, typeText} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {putPassword} from '../../api/account/accountService';
 import {AppError} from '../../utils/errors';
@@ -10,7 +10,7 @@ jest.mock('../../api/account/accountService');
 
 async function submitPassword(password: string) {
   const {navigationActions} = await renderScreen(PasswordScreen);
-  await fireEvent.changeText(screen.getByLabelText('New password'), password);
+  await typeText('New password', password);
   await pressButton('Save password');
   return navigationActions;
 }

@@ -7,13 +7,13 @@ import {Keyboard} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {useSubmission} from '../../components/form/useSubmission';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toast/showToast';
 import {MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH} from '../../constants/limits';
 import {useAccountActions} from '../../hooks/account/useAccountActions';
 import {useUser} from '../../hooks/account/useUser';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import {countCodePoints} from '../../utils/textInput';
 import {PasswordField} from '../signIn/components/PasswordField';
 import {RequestNotice} from './components/RequestNotice';

@@ -62,11 +62,11 @@ async function renderPendingRecord(
   const {adapters, store, navigationActions} =
     await renderScreen(SyncStatusScreen);
   await act(() => store.dispatch(saveRecords({[collection]: [record]})));
-  async function goOnline() {
+  async function restoreConnectivity() {
     await act(() => adapters.connectivity.setOnline(true));
     await advanceTime(0);
   }
-  return {goOnline, navigationActions};
+  return {restoreConnectivity, navigationActions};
 }
 
 async function renderRefusedRecord(
@@ -74,11 +74,11 @@ async function renderRefusedRecord(
   record: SyncedRecord,
 ) {
   mockPushResult(collection, record.id, REFUSAL);
-  const {goOnline, navigationActions} = await renderPendingRecord(
+  const {restoreConnectivity, navigationActions} = await renderPendingRecord(
     collection,
     record,
   );
-  await goOnline();
+  await restoreConnectivity();
   return navigationActions;
 }
 
@@ -93,9 +93,12 @@ it('offers Retry after a server error', async () => {
   jest
     .mocked(pushRecords)
     .mockRejectedValue(new AppError('server', 'HTTP 500'));
-  const {goOnline} = await renderPendingRecord('painEntries', buildPainEntry());
+  const {restoreConnectivity} = await renderPendingRecord(
+    'painEntries',
+    buildPainEntry(),
+  );
 
-  await goOnline();
+  await restoreConnectivity();
 
   expect(screen.getByText('Can’t sync just now')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Retry'})).toBeEnabled();

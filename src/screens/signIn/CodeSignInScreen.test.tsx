@@ -1,6 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {pressButton} from '../../../test/interactions';
+import {pressButton, typeText} from '../../../test/interactions';
 import {advanceTime, renderScreen} from '../../../test/render';
 import {buildSignInResponse} from '../../../test/signInResponse';
 import {requestCode, verifyCode} from '../../api/auth/authService';
@@ -11,6 +11,7 @@ import {CodeSignInScreen} from './CodeSignInScreen';
 jest.mock('../../api/auth/authService');
 
 const email = 'sam@example.com';
+const CODE_LABEL = '6-digit code';
 const COOLDOWN_MS = 30_000;
 
 function renderCodeSignIn() {
@@ -19,16 +20,15 @@ function renderCodeSignIn() {
 }
 
 function getCodeInput() {
-  return screen.getByLabelText('6-digit code');
+  return screen.getByLabelText(CODE_LABEL);
 }
 
 function getResendButton() {
   return screen.getByRole('button', {name: 'Send a new code'});
 }
 
-async function enterCode(text: string) {
-  await fireEvent.changeText(getCodeInput(), text);
-  await advanceTime(0);
+function enterCode(text: string) {
+  return typeText(CODE_LABEL, text);
 }
 
 test('requests one-time-code autofill', async () => {

@@ -1,5 +1,4 @@
-import {useRoute} from '@react-navigation/native';
-import type {RouteProp} from '@react-navigation/native';
+import {type RouteProp, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -7,8 +6,8 @@ import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
+import {useSubmission} from '../../components/form/useSubmission';
 import {useSignIn} from '../../hooks/account/useSignIn';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import type {RootStackParamList} from '../../types/navigation';
 import {CODE_LENGTH} from './codeInput';
 import {CodeField} from './components/CodeField';

@@ -1,6 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {pressButton} from '../../../test/interactions';
+import {pressButton, typeText} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {buildSignInResponse} from '../../../test/signInResponse';
 import {requestCode, verifyPassword} from '../../api/auth/authService';
@@ -22,7 +22,7 @@ function getPasswordInput() {
 }
 
 async function submitPassword() {
-  await fireEvent.changeText(getPasswordInput(), password);
+  await typeText('Password', password);
   await pressButton('Sign in');
 }
 

@@ -1,5 +1,4 @@
-import {useRoute} from '@react-navigation/native';
-import type {RouteProp} from '@react-navigation/native';
+import {type RouteProp, useRoute} from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -8,8 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ErrorNotice} from '../../components/ErrorNotice';
+import {useSubmission} from '../../components/form/useSubmission';
 import {useSignIn} from '../../hooks/account/useSignIn';
-import {useSubmission} from '../../hooks/forms/useSubmission';
 import type {RootStackParamList} from '../../types/navigation';
 import {EmailField} from './components/EmailField';
 import {ExpiredSessionNotice} from './components/ExpiredSessionNotice';

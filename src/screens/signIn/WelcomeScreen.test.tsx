@@ -1,8 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 
 import {buildPainEntry} from '../../../test/factories';
-import {pressButton} from '../../../test/interactions';
+import {pressButton, typeText} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {requestCode} from '../../api/auth/authService';
 import {saveRecords} from '../../store/records/thunks';
@@ -25,7 +25,7 @@ async function renderExpiredSession(unsentCount: number) {
 }
 
 async function submitEmail(email: string) {
-  await fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
+  await typeText('E-mail address', email);
   await pressButton('E-mail me a code');
 }
 
@@ -89,7 +89,7 @@ test.each([
 
 test('passes the typed address to PasswordSignIn', async () => {
   const {navigationActions} = await renderSignedOut();
-  await fireEvent.changeText(screen.getByLabelText('E-mail address'), 'sam@');
+  await typeText('E-mail address', 'sam@');
 
   await pressButton('Use a password');
 

@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {ErrorNotice} from '../../components/ErrorNotice';
+import {useSubmission} from '../../components/form/useSubmission';
 import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
 import {TextButton} from '../../components/TextButton';
@@ -15,7 +17,7 @@ export function FirstDownloadScreen(): ReactElement {
   const {t} = useTranslation(['startup', 'common']);
   const {isOnline, isSyncing, errorCode} = useSyncStatus();
   const {syncNow} = useSyncActions();
-  const {signOut} = useAccountActions();
+  const signOut = useSubmission(useAccountActions().signOut);
   const failure = isOnline ? 'error' : 'offline';
 
   return (
@@ -38,7 +40,8 @@ export function FirstDownloadScreen(): ReactElement {
               isBusy={isSyncing}
               onPress={syncNow}
             />
-            <TextButton label={t('signOut')} onPress={signOut} />
+            <TextButton label={t('signOut')} onPress={signOut.submit} />
+            <ErrorNotice message={signOut.errorMessage} />
           </EmptyState>
         )}
       </Card>

@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
-import {Sheet} from '../../components/sheet/Sheet';
+import {ConfirmationSheet} from '../../components/sheet/ConfirmationSheet';
 import {useSheet} from '../../components/sheet/useSheet';
 import {TextButton} from '../../components/TextButton';
-import {showToast} from '../../components/toast/showToast';
 import {useAccountActions} from '../../hooks/account/useAccountActions';
 import {useRetryLoad} from '../../hooks/app/useRetryLoad';
 
@@ -18,12 +16,6 @@ export function LoadErrorScreen(): ReactElement {
   const retryLoad = useRetryLoad();
   const {signOut} = useAccountActions();
   const resetSheet = useSheet();
-
-  function resetDevice(): void {
-    signOut().catch(() =>
-      showToast({message: t('common:errors.saveFailed'), isError: true}),
-    );
-  }
 
   return (
     <Screen>
@@ -40,18 +32,14 @@ export function LoadErrorScreen(): ReactElement {
         </EmptyState>
       </Card>
       {resetSheet.params && (
-        <Sheet
-          control={resetSheet}
+        <ConfirmationSheet
+          sheet={resetSheet}
           title={t('loadError.resetTitle')}
-          footer={
-            <Button
-              variant="danger"
-              label={t('loadError.resetConfirm')}
-              onPress={() => resetSheet.close(resetDevice)}
-            />
-          }>
-          <AppText color="textSecondary">{t('loadError.resetMessage')}</AppText>
-        </Sheet>
+          message={t('loadError.resetMessage')}
+          confirmLabel={t('loadError.resetConfirm')}
+          isDestructive
+          onConfirm={signOut}
+        />
       )}
     </Screen>
   );

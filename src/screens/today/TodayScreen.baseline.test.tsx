@@ -5,8 +5,11 @@ import {
   buildGoal,
   buildPainEntry,
 } from '../../../test/factories';
-import {pressControl} from '../../../test/interactions';
-import {pressSheetButton, typeText} from '../../../test/loggingSteps';
+import {
+  pressSheetButton,
+  selectRadio,
+  typeText,
+} from '../../../test/interactions';
 import {buildLoggedDays, walking} from '../../../test/plans/planRecords';
 import {renderScreen} from '../../../test/render';
 import {setTimeZone} from '../../../test/timeZone';
@@ -62,7 +65,7 @@ test('opens a day of the week in the Diary', async () => {
     now: '2026-01-14T12:00:00Z',
   });
 
-  await pressControl('Tuesday 13 January', 'radio');
+  await selectRadio('Tuesday 13 January');
 
   expect(navigationActions).toMatchObject([
     {payload: {params: {screen: 'Diary', params: {date: '2026-01-13'}}}},

@@ -1,8 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {TEST_DATE} from '../../../test/factories';
-import {pressControl} from '../../../test/interactions';
-import {pressSheetButton, typeText} from '../../../test/loggingSteps';
+import {
+  pickInstant,
+  pressSheetButton,
+  selectRadio,
+  typeText,
+} from '../../../test/interactions';
 import {buildPlannedDay} from '../../../test/plans/planRecords';
 import {advanceTime, renderScreen} from '../../../test/render';
 import {selectEffects} from '../../store/guidance/guidanceSlice';
@@ -56,11 +60,7 @@ describe('block sheet', () => {
 
   test('moves a block together with its recovery block', async () => {
     await pressSheetButton(/Choose another time/);
-    await fireEvent(
-      screen.getByLabelText('Starts at'),
-      'change',
-      new Date(`${TEST_DATE}T16:05:00Z`),
-    );
+    await pickInstant('Starts at', `${TEST_DATE}T16:05:00Z`);
     await pressSheetButton('Save change');
 
     expect(
@@ -114,7 +114,7 @@ test('returns a skipped block to the plan', async () => {
 
 test('adds a block at the next quarter of an hour', async () => {
   await pressSheetButton('Add to your plan');
-  await pressControl('Walking', 'radio');
+  await selectRadio('Walking');
   await pressSheetButton('Add to plan');
 
   expect(screen.getByText('12:15 • 30 min • Added by you')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildPainEntry, TEST_DATE} from '../../../test/factories';
-import {pressSheetButton} from '../../../test/loggingSteps';
+import {pressSheetButton} from '../../../test/interactions';
 import {buildPlannedDay} from '../../../test/plans/planRecords';
 import {renderScreen} from '../../../test/render';
 import {TodayScreen} from './TodayScreen';

@@ -1,9 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {TEST_DATE} from '../../../test/factories';
-import {pressControl} from '../../../test/interactions';
-import {pressSheetButton} from '../../../test/loggingSteps';
+import {
+  emitAppState,
+  pressControl,
+  pressSheetButton,
+  selectRadio,
+} from '../../../test/interactions';
 import {buildPlannedDay, restBlock} from '../../../test/plans/planRecords';
 import {advanceTime, renderApp, renderScreen} from '../../../test/render';
 import {selectLoadedPlans} from '../../store/records/selectors';
@@ -101,7 +104,7 @@ describe('Done', () => {
     await renderScreen(TodayScreen, {records, now: `${TEST_DATE}T08:40:00Z`});
 
     await pressSheetButton('Log activity');
-    await pressControl('Walking', 'radio');
+    await selectRadio('Walking');
     await pressSheetButton('Save');
 
     expect(screen.getByLabelText(WALKING_CHECKBOX)).toBeChecked();
@@ -128,11 +131,7 @@ describe('midnight', () => {
     await pressControl(WALKING_CHECKBOX, 'checkbox');
 
     jest.setSystemTime(new Date('2026-01-13T07:00:00Z'));
-    await act(() =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener('active')),
-    );
+    await emitAppState('active');
 
     expect(await screen.findByLabelText(WALKING_CHECKBOX)).not.toBeChecked();
     await pressSheetButton('Log pain');

@@ -1,43 +1,34 @@
 import {useTranslation} from 'react-i18next';
 
-import {showToast} from '../../components/toast/showToast';
-import {useUndoAction} from '../../components/toast/useUndoAction';
+import type {SheetWrite} from '../../components/sheet/useSheetSubmission';
+import {useUndoToast} from '../../components/toast/useUndoToast';
 import {useActivityDefaults} from '../../hooks/logging/useActivityDefaults';
+import {useActivitySavedToast} from '../../hooks/logging/useActivitySavedToast';
 import {usePlanActions} from '../../hooks/plans/usePlanActions';
-import type {PlanEdit, PlanUndo} from '../../store/plans/editThunks';
+import type {PlanEdit} from '../../store/plans/editThunks';
 import type {Category} from '../../types/records';
-import {useActivitySavedToast} from '../logging/useActivitySavedToast';
-
-/** Resolves to a function that shows the write's toast, which must wait for any sheet to close. */
-export type PlanWrite = Promise<() => void>;
 
 interface PlanWriter {
-  editPlan: (edit: PlanEdit, message: string) => PlanWrite;
+  editPlan: (edit: PlanEdit, message: string) => SheetWrite;
   completeBlock: (
     blockId: string,
     category: Category,
     edit?: PlanEdit,
-  ) => PlanWrite;
-  reopenBlock: (blockId: string, category: Category) => PlanWrite;
+  ) => SheetWrite;
+  reopenBlock: (blockId: string, category: Category) => SheetWrite;
 }
 
 export function usePlanWriter(date: string): PlanWriter {
   const {t} = useTranslation('today');
   const actions = usePlanActions(date);
   const getActivityDefaults = useActivityDefaults();
-  const createUndoAction = useUndoAction();
+  const showUndoToast = useUndoToast();
   const showActivitySavedToast = useActivitySavedToast();
-
-  function showUndoToast(message: string, undo: PlanUndo): void {
-    if (undo) {
-      showToast({message, actions: [createUndoAction(undo)]});
-    }
-  }
 
   return {
     async editPlan(edit, message) {
       const undo = await actions.editPlan(edit);
-      return () => showUndoToast(message, undo);
+      return () => undo && showUndoToast(message, undo);
     },
     async completeBlock(blockId, category, edit) {
       const {effort} = getActivityDefaults(category);
@@ -47,7 +38,7 @@ export function usePlanWriter(date: string): PlanWriter {
     },
     async reopenBlock(blockId, {name}) {
       const undo = await actions.reopenBlock(blockId);
-      return () => showUndoToast(t('toasts.restored', {name}), undo);
+      return () => undo && showUndoToast(t('toasts.restored', {name}), undo);
     },
   };
 }

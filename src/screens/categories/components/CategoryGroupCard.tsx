@@ -6,9 +6,9 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {CategoryTile} from '../../../components/CategoryTile';
 import {ErrorNotice} from '../../../components/ErrorNotice';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {ListRow} from '../../../components/ListRow';
 import {Touchable} from '../../../components/Touchable';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 import type {Category} from '../../../types/records';
 import {useCategoryActions} from '../useCategoryActions';
 
@@ -27,7 +27,10 @@ export function CategoryGroupCard({
 }: CategoryGroupCardProps): ReactElement | null {
   const {t} = useTranslation('categories');
   const {restoreCategory} = useCategoryActions();
-  const restore = useSubmission(restoreCategory);
+  const restore = useSubmission(async (category: Category) => {
+    const showConfirmation = await restoreCategory(category);
+    showConfirmation();
+  });
   if (categories.length === 0) {
     return null;
   }

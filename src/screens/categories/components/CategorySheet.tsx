@@ -1,22 +1,19 @@
 import Archive from 'lucide-react-native/icons/archive';
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Notice} from '../../../components/Notice';
+import {FormSheet} from '../../../components/sheet/FormSheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
+import {useSheetSubmission} from '../../../components/sheet/useSheetSubmission';
 import {CATEGORY_COLOURS} from '../../../constants/categories';
 import {useIsCategoryInUse} from '../../../hooks/categories/useIsCategoryInUse';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 import type {Category} from '../../../types/records';
-import {collapseWhitespace} from '../../../utils/collapseWhitespace';
 import {createRecordId} from '../../../utils/recordIds';
-import {EntrySheet} from '../../logging/components/EntrySheet';
-import type {CategoryFormValues} from '../categoryForm';
+import {type CategoryFormValues, normalizeFormValues} from '../categoryForm';
 import {useCategoryActions} from '../useCategoryActions';
-import type {CategoryWrite} from '../useCategoryActions';
 import {CategoryFields} from './CategoryFields';
 
 export interface CategorySheetParams {
@@ -46,33 +43,18 @@ export function CategorySheet({
   const isInUse = useIsCategoryInUse(defaultValues.id);
   const {control, handleSubmit, formState} = useForm({defaultValues});
 
-  function createSubmitHandler(
-    writeCategory: CategoryWrite,
-  ): () => Promise<void> {
-    return handleSubmit(async values => {
-      await writeCategory({...values, name: collapseWhitespace(values.name)});
-      sheet.close();
-    });
-  }
-
-  async function handleDelete(savedCategory: Category): Promise<void> {
-    await deleteCategory(savedCategory);
-    sheet.close();
-  }
-
-  // Archive and Restore also submit the form, so that they keep unsaved edits.
-  const archiveToggle = useSubmission(
-    createSubmitHandler(category?.archived ? restoreCategory : archiveCategory),
-  );
+  const archiveToggle = useSheetSubmission(sheet);
+  const toggleArchived = category?.archived ? restoreCategory : archiveCategory;
 
   return (
-    <EntrySheet
+    <FormSheet
       control={sheet}
       title={t(category ? 'form.editTitle' : 'create')}
       hasUnsavedInput={formState.isDirty}
-      onSave={createSubmitHandler(saveCategory)}
+      handleSubmit={handleSubmit}
+      onSave={values => saveCategory(normalizeFormValues(values))}
       onDelete={
-        category && !isInUse ? () => handleDelete(category) : undefined
+        category && !isInUse ? () => deleteCategory(category) : undefined
       }>
       {category && isInUse && (
         <Notice
@@ -80,12 +62,17 @@ export function CategorySheet({
           message={t('form.inUse')}
           action={{
             label: t(category.archived ? 'form.restore' : 'form.archive'),
-            onPress: archiveToggle.submit,
+            // Submits the form, so that unsaved edits are kept.
+            onPress: handleSubmit(values =>
+              archiveToggle.submit(() =>
+                toggleArchived(normalizeFormValues(values)),
+              ),
+            ),
           }}
         />
       )}
       <ErrorNotice message={archiveToggle.errorMessage} />
       <CategoryFields control={control} />
-    </EntrySheet>
+    </FormSheet>
   );
 }

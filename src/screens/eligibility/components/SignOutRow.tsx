@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ErrorNotice} from '../../../components/ErrorNotice';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {ListRow} from '../../../components/ListRow';
 import {useAccountActions} from '../../../hooks/account/useAccountActions';
 import {useUser} from '../../../hooks/account/useUser';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 
 /** Signs out without a confirmation: before onboarding there is no diary to lose. */
 export function SignOutRow(): ReactElement {

@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {ErrorNotice} from '../../../components/ErrorNotice';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {useLogExercise} from '../../../hooks/exercises/useLogExercise';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
+import {useActivitySavedToast} from '../../../hooks/logging/useActivitySavedToast';
 import type {Exercise} from '../../../types/exercises';
-import {useActivitySavedToast} from '../../logging/useActivitySavedToast';
 
 interface DoneFooterProps extends PropsWithChildren {
   exercise: Exercise;

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
+import {useErrorMessage} from '../../../components/form/useErrorMessage';
 import {LoadingState} from '../../../components/LoadingState';
 import {useExerciseLibrary} from '../../../hooks/exercises/useExerciseLibrary';
-import {useErrorMessage} from '../../../hooks/forms/useErrorMessage';
 
 /** Explains why the list has no rows. */
 export function LibraryStatus(): ReactElement {

@@ -6,8 +6,8 @@ import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {ErrorNotice} from '../../../components/ErrorNotice';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {IconButton} from '../../../components/IconButton';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 import {useRecordActions} from '../../../hooks/records/useRecordActions';
 import {useAppTheme} from '../../../themes/appTheme';
 import type {Goal} from '../../../types/records';

@@ -1,18 +1,22 @@
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {FormSheet} from '../../../components/sheet/FormSheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
+import type {SheetWrite} from '../../../components/sheet/useSheetSubmission';
 import {showToast} from '../../../components/toast/showToast';
-import {useUndoAction} from '../../../components/toast/useUndoAction';
 import {useGoals} from '../../../hooks/goals/useGoals';
+import {useDeleteWithUndo} from '../../../hooks/records/useDeleteWithUndo';
 import {useRecordActions} from '../../../hooks/records/useRecordActions';
 import type {Goal} from '../../../types/records';
 import {createRecordId} from '../../../utils/recordIds';
-import {EntrySheet} from '../../logging/components/EntrySheet';
-import {createFormValues, parseFormValues} from '../goalForm';
-import type {GoalContent, GoalFormValues} from '../goalForm';
+import {
+  createFormValues,
+  type GoalContent,
+  type GoalFormValues,
+  parseFormValues,
+} from '../goalForm';
 import {getNextOrder} from '../goalOrder';
 import {GoalFields} from './GoalFields';
 
@@ -30,37 +34,28 @@ export function GoalSheet({
 }: GoalSheetParams & {sheet: SheetControl}): ReactElement {
   const {t} = useTranslation('goals');
   const goals = useGoals();
-  const {saveRecord, deleteRecord} = useRecordActions();
-  const createUndoAction = useUndoAction();
+  const {saveRecord} = useRecordActions();
+  const deleteGoal = useDeleteWithUndo('goals');
   const [id] = useState(() => goal?.id ?? createRecordId());
   const {control, handleSubmit, setValue, formState} = useForm({
     defaultValues: createFormValues(goal ?? suggestion),
   });
 
-  async function saveGoal(values: GoalFormValues): Promise<void> {
+  async function saveGoal(values: GoalFormValues): SheetWrite {
     const order = goal?.order ?? getNextOrder(goals);
     await saveRecord('goals', {id, order, ...parseFormValues(values)});
-    sheet.close();
-    showToast({message: t('saved')});
-  }
-
-  async function deleteGoal(savedGoal: Goal): Promise<void> {
-    await deleteRecord('goals', savedGoal);
-    sheet.close();
-    showToast({
-      message: t('deleted'),
-      actions: [createUndoAction(() => saveRecord('goals', savedGoal))],
-    });
+    return () => showToast({message: t('saved')});
   }
 
   return (
-    <EntrySheet
+    <FormSheet
       control={sheet}
       title={t(goal ? 'form.editTitle' : 'form.createTitle')}
       hasUnsavedInput={formState.isDirty}
-      onSave={handleSubmit(saveGoal)}
-      onDelete={goal && (() => deleteGoal(goal))}>
+      handleSubmit={handleSubmit}
+      onSave={saveGoal}
+      onDelete={goal && (() => deleteGoal(goal, t('deleted')))}>
       <GoalFields control={control} setValue={setValue} />
-    </EntrySheet>
+    </FormSheet>
   );
 }

@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {Button} from '../../../components/Button';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {FormTextField} from '../../../components/FormTextField';
 import {Sheet} from '../../../components/sheet/Sheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
 import {showToast} from '../../../components/toast/showToast';
 import {useAccountActions} from '../../../hooks/account/useAccountActions';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 import {RequestNotice} from './RequestNotice';
 
 export function DeleteAccountSheet({

@@ -3,14 +3,16 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {ErrorNotice} from '../../../components/ErrorNotice';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {Notice} from '../../../components/Notice';
 import {useAdapters} from '../../../contexts/AdaptersContext';
 import {useReminderAccess} from '../../../hooks/reminders/useReminderAccess';
 import type {ReminderAccess} from '../../../store/reminders/reminderAccessSlice';
 
-function getRestriction(
-  access: ReminderAccess,
-): 'denied' | 'undetermined' | 'inexact' | null {
+type Restriction = 'denied' | 'undetermined' | 'inexact';
+
+function getRestriction(access: ReminderAccess): Restriction | null {
   if (access.permission !== 'granted') {
     return access.permission;
   }
@@ -25,6 +27,14 @@ export function ReminderAccessNotice({
   const {t} = useTranslation('settings');
   const {reminderScheduler} = useAdapters();
   const {access, requestPermission} = useReminderAccess();
+  const handlers = {
+    denied: () => reminderScheduler.openSystemSettings(),
+    undetermined: requestPermission,
+    inexact: () => reminderScheduler.openExactAlarmSettings(),
+  };
+  const {submit, errorMessage} = useSubmission((name: Restriction) =>
+    handlers[name](),
+  );
   const restriction = access && getRestriction(access);
   if (
     restriction === null ||
@@ -34,19 +44,18 @@ export function ReminderAccessNotice({
   }
 
   const text = t(`reminders.access.${restriction}`, {returnObjects: true});
-  const handlers = {
-    denied: () => reminderScheduler.openSystemSettings(),
-    undetermined: requestPermission,
-    inexact: () => reminderScheduler.openExactAlarmSettings(),
-  };
+
   return (
-    <Notice
-      isAlert={restriction === 'denied'}
-      tone="caution"
-      icon={restriction === 'inexact' ? AlarmClock : BellOff}
-      title={text.title}
-      message={text.message}
-      action={{label: text.action, onPress: handlers[restriction]}}
-    />
+    <>
+      <Notice
+        isAlert={restriction === 'denied'}
+        tone="caution"
+        icon={restriction === 'inexact' ? AlarmClock : BellOff}
+        title={text.title}
+        message={text.message}
+        action={{label: text.action, onPress: () => submit(restriction)}}
+      />
+      <ErrorNotice message={errorMessage} />
+    </>
   );
 }

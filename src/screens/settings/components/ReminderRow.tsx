@@ -6,9 +6,9 @@ import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {FieldError} from '../../../components/FieldError';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {Touchable} from '../../../components/Touchable';
 import {useTimeFormatter} from '../../../hooks/formatting/useTimeFormatter';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 import {useRecordActions} from '../../../hooks/records/useRecordActions';
 import {useReminderAccess} from '../../../hooks/reminders/useReminderAccess';
 import {useAppTheme} from '../../../themes/appTheme';

@@ -1,18 +1,14 @@
-import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../../components/Button';
-import {ErrorNotice} from '../../../components/ErrorNotice';
 import {FieldError} from '../../../components/FieldError';
-import {IconButton} from '../../../components/IconButton';
-import {Sheet} from '../../../components/sheet/Sheet';
+import {FormSheet} from '../../../components/sheet/FormSheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
+import type {SheetWrite} from '../../../components/sheet/useSheetSubmission';
 import {showToast} from '../../../components/toast/showToast';
-import {useUndoAction} from '../../../components/toast/useUndoAction';
 import {useTimeFormatter} from '../../../hooks/formatting/useTimeFormatter';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
+import {useDeleteWithUndo} from '../../../hooks/records/useDeleteWithUndo';
 import {useRecordActions} from '../../../hooks/records/useRecordActions';
 import {useReminders} from '../../../hooks/records/useReminders';
 import {useReminderAccess} from '../../../hooks/reminders/useReminderAccess';
@@ -32,10 +28,10 @@ export function ReminderSheet({
   sheet,
   reminder,
 }: ReminderSheetProps): ReactElement {
-  const {t} = useTranslation(['settings', 'common']);
+  const {t} = useTranslation('settings');
   const formatTime = useTimeFormatter();
-  const createUndoAction = useUndoAction();
-  const {saveRecord, deleteRecord} = useRecordActions();
+  const deleteReminder = useDeleteWithUndo('reminders');
+  const {saveRecord} = useRecordActions();
   const {requestPermission} = useReminderAccess();
   const [id] = useState(() => reminder?.id ?? createRecordId());
   const usedTimes = useReminders()
@@ -55,53 +51,37 @@ export function ReminderSheet({
     },
   });
 
-  const saving = useSubmission(
-    handleSubmit(async ({time}) => {
-      await saveRecord('reminders', {id, time, enabled: true, pushToken: null});
-      sheet.close();
+  async function activateReminder(time: string): Promise<void> {
+    try {
       if ((await requestPermission()) === 'granted') {
         showToast({
           message: t('reminders.saved', {time: formatTime(parseTime(time))}),
         });
       }
-    }),
-  );
-  const deletion = useSubmission(async (record: Reminder) => {
-    await deleteRecord('reminders', record);
-    sheet.close();
-    showToast({
-      message: t('reminders.deleted'),
-      actions: [createUndoAction(() => saveRecord('reminders', record))],
-    });
-  });
+    } catch {
+      showToast({message: t('reminders.scheduleFailed'), isError: true});
+    }
+  }
+
+  async function saveReminder({time}: Pick<Reminder, 'time'>): SheetWrite {
+    await saveRecord('reminders', {id, time, enabled: true, pushToken: null});
+    return () => activateReminder(time);
+  }
 
   return (
-    <Sheet
+    <FormSheet
       control={sheet}
       title={t(reminder ? 'reminders.editTitle' : 'reminders.newTitle')}
       subtitle={t('reminders.repeat')}
       hasUnsavedInput={fieldState.isDirty}
-      action={
-        reminder && (
-          <IconButton
-            label={t('reminders.delete')}
-            icon={Trash}
-            color="trigger"
-            background="triggerContainer"
-            onPress={() => deletion.submit(reminder)}
-          />
-        )
+      handleSubmit={handleSubmit}
+      onSave={saveReminder}
+      onDelete={
+        reminder && (() => deleteReminder(reminder, t('reminders.deleted')))
       }
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isBusy={saving.isSubmitting}
-          onPress={saving.submit}
-        />
-      }>
+      deleteLabel={t('reminders.delete')}>
       <ReminderTimeField time={field.value} onChange={field.onChange} />
       <FieldError message={fieldState.error?.message} />
-      <ErrorNotice message={saving.errorMessage ?? deletion.errorMessage} />
-    </Sheet>
+    </FormSheet>
   );
 }

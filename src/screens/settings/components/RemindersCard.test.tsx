@@ -1,10 +1,16 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createTestAdapters} from '../../../../test/adapters/createTestAdapters';
 import type {FakeReminderScheduler} from '../../../../test/adapters/fakeReminderScheduler';
 import {buildReminder} from '../../../../test/factories';
-import {pressButton, pressControl} from '../../../../test/interactions';
-import {advanceTime, renderScreen} from '../../../../test/render';
+import {
+  pickInstant,
+  pressButton,
+  pressControl,
+  pressSheetButton,
+  selectRadio,
+} from '../../../../test/interactions';
+import {renderScreen} from '../../../../test/render';
 import {useReminderLifecycle} from '../../../hooks/reminders/useReminderLifecycle';
 import {RemindersCard} from './RemindersCard';
 
@@ -38,10 +44,10 @@ it('requests the permission only when the first reminder is saved', async () => 
   const {scheduler, listTimes} = await renderReminders([], {
     permission: 'undetermined',
   });
-  await pressButton('Add a reminder');
+  await pressSheetButton('Add a reminder');
   expect(scheduler.permission).toBe('undetermined');
 
-  await pressButton('Save');
+  await pressSheetButton('Save');
 
   expect(listTimes()).toEqual(['09:00']);
 });
@@ -49,44 +55,39 @@ it('requests the permission only when the first reminder is saved', async () => 
 it('suggests a time that has no reminder yet', async () => {
   const {listTimes} = await renderReminders(['09:00']);
 
-  await pressButton('Add a reminder');
-  await pressButton('Save');
+  await pressSheetButton('Add a reminder');
+  await pressSheetButton('Save');
 
   expect(listTimes()).toEqual(['09:00', '14:00']);
 });
 
 it('reschedules a reminder to the picked time', async () => {
   const {listTimes} = await renderReminders(['09:00']);
-  await pressButton('Change the 9:00 reminder');
+  await pressSheetButton('Change the 9:00 reminder');
   await pressButton('9:00, tap for an exact time');
 
-  await fireEvent(
-    screen.getByLabelText('Reminder time'),
-    'change',
-    new Date('2025-01-15T07:42Z'),
-  );
-  await advanceTime(0);
-  await pressButton('Save');
+  await pickInstant('Reminder time', '2025-01-15T07:42Z');
+  await pressSheetButton('Save');
 
   expect(listTimes()).toEqual(['07:42']);
 });
 
 it('steps backwards across midnight', async () => {
   const {listTimes} = await renderReminders(['00:00']);
-  await pressButton('Change the 0:00 reminder');
+  await pressSheetButton('Change the 0:00 reminder');
 
   await pressButton('15 minutes earlier');
-  await pressButton('Save');
+  await pressSheetButton('Save');
 
   expect(listTimes()).toEqual(['23:45']);
 });
 
 it('rejects a duplicate time inline', async () => {
   await renderReminders(['09:00']);
-  await pressButton('Add a reminder');
+  await pressSheetButton('Add a reminder');
 
-  await pressControl('Morning', 'radio');
-  await pressButton('Save');
+  await selectRadio('Morning');
+  await pressSheetButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
     /already have a reminder at 9:00/,
@@ -95,10 +96,10 @@ it('rejects a duplicate time inline', async () => {
 
 it('keeps the sheet open with an error when the save fails', async () => {
   const {adapters, listTimes} = await renderReminders([]);
-  await pressButton('Add a reminder');
+  await pressSheetButton('Add a reminder');
   adapters.storage.failOnce('write');
 
-  await pressButton('Save');
+  await pressSheetButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/be saved on this phone/);
   expect(listTimes()).toEqual([]);
@@ -114,8 +115,8 @@ it('cancels a reminder that is switched off', async () => {
 
 it('restores a deleted reminder with Undo', async () => {
   const {listTimes} = await renderReminders(['09:00']);
-  await pressButton('Change the 9:00 reminder');
-  await pressButton('Delete reminder');
+  await pressSheetButton('Change the 9:00 reminder');
+  await pressSheetButton('Delete reminder');
   expect(listTimes()).toEqual([]);
 
   await pressButton('Undo');
@@ -155,4 +156,26 @@ it.each([
   await pressButton(label);
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+describe('a failed permission request', () => {
+  beforeEach(() =>
+    renderReminders(['09:00'], {
+      permission: 'undetermined',
+      requestPermission: () => Promise.reject(new Error('Request failed')),
+    }),
+  );
+
+  it('is reported after Save', async () => {
+    await pressSheetButton('Add a reminder');
+    await pressSheetButton('Save');
+
+    expect(screen.getByText(/couldn’t set your reminders/)).toBeOnTheScreen();
+  });
+
+  it('is reported after "Allow notifications"', async () => {
+    await pressButton('Allow notifications');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/went wrong/);
+  });
 });

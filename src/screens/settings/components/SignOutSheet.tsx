@@ -3,10 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '../../../components/Notice';
+import {ConfirmationSheet} from '../../../components/sheet/ConfirmationSheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
 import {useAccountActions} from '../../../hooks/account/useAccountActions';
 import {useSyncStatus} from '../../../hooks/sync/useSyncStatus';
-import {ConfirmationSheet} from './ConfirmationSheet';
 
 export function SignOutSheet({sheet}: {sheet: SheetControl}): ReactElement {
   const {t} = useTranslation('settings');

@@ -8,9 +8,9 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorNotice} from '../../../components/ErrorNotice';
+import {useSubmission} from '../../../components/form/useSubmission';
 import {showToast} from '../../../components/toast/showToast';
 import {useSignIn} from '../../../hooks/account/useSignIn';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
 import {useCountdown} from '../useCountdown';
 
 /** A new code invalidates the previous one, which may still be in transit. */

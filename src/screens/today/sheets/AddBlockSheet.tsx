@@ -1,10 +1,10 @@
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/Button';
 import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Sheet} from '../../../components/sheet/Sheet';
+import {useSheetSubmission} from '../../../components/sheet/useSheetSubmission';
 import {addBlock} from '../../../guidance';
 import {useNow} from '../../../hooks/clock/useNow';
 import {DEFAULT_DURATION_MINUTES} from '../../../hooks/logging/useActivityDefaults';
@@ -16,10 +16,10 @@ import {usePlanWriter} from '../usePlanWriter';
 import {BlockTimingFields} from './BlockTimingFields';
 import {createPreview} from './createPreview';
 import {ImpactNotice} from './ImpactNotice';
+import type {PlanSheetProps} from './planSheetProps';
 import {PreviewChart} from './PreviewChart';
 import {getNextStartMinute} from './StartTimeField';
 import {useBlockForm} from './useBlockForm';
-import {type PlanSheetProps, useSheetSubmission} from './useSheetSubmission';
 
 export function AddBlockSheet({sheet, dayPlan}: PlanSheetProps): ReactElement {
   const {t} = useTranslation('today');

@@ -10,17 +10,21 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/sheet/Sheet';
+import {
+  type SheetWrite,
+  useSheetSubmission,
+} from '../../../components/sheet/useSheetSubmission';
 import {changeBlock, setBlockStatus} from '../../../guidance';
 import type {PlanEdit} from '../../../store/plans/editThunks';
 import type {BlockDetails} from '../components/BlockRow';
-import {type PlanWrite, usePlanWriter} from '../usePlanWriter';
+import {usePlanWriter} from '../usePlanWriter';
 import {BlockTimingFields} from './BlockTimingFields';
 import {createPreview} from './createPreview';
 import {ImpactNotice} from './ImpactNotice';
+import type {PlanSheetProps} from './planSheetProps';
 import {PreviewChart} from './PreviewChart';
 import {useBlockForm} from './useBlockForm';
 import {useBlockHeader} from './useBlockHeader';
-import {type PlanSheetProps, useSheetSubmission} from './useSheetSubmission';
 
 /** Edits a planned block, or returns a skipped one to the plan. */
 export function BlockSheet({
@@ -51,14 +55,14 @@ export function BlockSheet({
   const isValid = timing !== null && editedBlocks !== null;
   const preview = createPreview(dayPlan, editedBlocks);
 
-  const saveBlock = (): PlanWrite =>
+  const saveBlock = (): SheetWrite =>
     writer.editPlan(
       edit,
       t(isSkipped ? 'toasts.restored' : 'toasts.changed', {name}),
     );
-  const completeBlock = (): PlanWrite =>
+  const completeBlock = (): SheetWrite =>
     writer.completeBlock(block.id, category, edit);
-  const skipBlock = (): PlanWrite =>
+  const skipBlock = (): SheetWrite =>
     writer.editPlan(
       blocks => setBlockStatus(blocks, block.id, 'skipped'),
       t('toasts.skipped', {name}),

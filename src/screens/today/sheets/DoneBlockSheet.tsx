@@ -1,6 +1,6 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import Pencil from 'lucide-react-native/icons/pencil';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,12 +9,13 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/sheet/Sheet';
+import {useSheetSubmission} from '../../../components/sheet/useSheetSubmission';
 import {useEntrySheets} from '../../../contexts/EntrySheetsContext';
 import {useBlockEntry} from '../../../hooks/plans/useBlockEntry';
 import type {BlockDetails} from '../components/BlockRow';
 import {usePlanWriter} from '../usePlanWriter';
+import type {PlanSheetProps} from './planSheetProps';
 import {useBlockHeader} from './useBlockHeader';
-import {type PlanSheetProps, useSheetSubmission} from './useSheetSubmission';
 
 export function DoneBlockSheet({
   sheet,

@@ -11,7 +11,7 @@ import {Sheet} from '../../../components/sheet/Sheet';
 import {EFFECT_HISTORY_DAY_COUNT} from '../../../guidance';
 import {ChartLegend} from '../chart/ChartLegend';
 import {PainChart} from '../chart/PainChart';
-import type {PlanSheetProps} from './useSheetSubmission';
+import type {PlanSheetProps} from './planSheetProps';
 
 const LEGEND_KINDS = ['expected', 'logged', 'block'] as const;
 

@@ -7,6 +7,7 @@ import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Sheet} from '../../../components/sheet/Sheet';
+import {useSheetSubmission} from '../../../components/sheet/useSheetSubmission';
 import {applyFlareDay, isFlareDay} from '../../../guidance';
 import {useCategories} from '../../../hooks/categories/useCategories';
 import {useNow} from '../../../hooks/clock/useNow';
@@ -15,8 +16,8 @@ import {getDeviceMinuteOfDay} from '../../../utils/dates';
 import {usePlanWriter} from '../usePlanWriter';
 import {createPreview} from './createPreview';
 import {FlareAdvice, FlareExerciseRow, HalvedBlockRow} from './FlareRows';
+import type {PlanSheetProps} from './planSheetProps';
 import {PreviewChart} from './PreviewChart';
-import {type PlanSheetProps, useSheetSubmission} from './useSheetSubmission';
 
 export function FlareSheet({sheet, dayPlan}: PlanSheetProps): ReactElement {
   const {t} = useTranslation('today');

@@ -1,8 +1,13 @@
 import {act, renderHook} from '@testing-library/react-native';
+import noop from 'lodash/noop';
+
+import {AppError} from '../../utils/errors';
+import {showToast} from '../toast/showToast';
+import {useSubmission} from './useSubmission';
 
 import '../../i18n';
-import {AppError} from '../../utils/errors';
-import {useSubmission} from './useSubmission';
+
+jest.mock('../toast/showToast');
 
 test('ignores a second call while the first is pending', async () => {
   const action = jest.fn().mockResolvedValue(undefined);
@@ -52,4 +57,27 @@ test('clears the error when a retry succeeds', async () => {
 
   expect(action).toHaveBeenCalledTimes(2);
   expect(result.current.errorMessage).toBeUndefined();
+});
+
+test('shows a toast for a rejection after the component has unmounted', async () => {
+  let rejectAction: (error: Error) => void = noop;
+  const {result, unmount} = await renderHook(() =>
+    useSubmission(
+      () =>
+        new Promise((_resolve, reject) => {
+          rejectAction = reject;
+        }),
+    ),
+  );
+  await act(() => {
+    result.current.submit();
+  });
+  await unmount();
+
+  await act(async () => rejectAction(new AppError('server', 'HTTP 504')));
+
+  expect(showToast).toHaveBeenCalledWith({
+    message: expect.stringContaining('at our end'),
+    isError: true,
+  });
 });

@@ -1,13 +1,13 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {ButtonRow} from '../../../components/ButtonRow';
-import {ErrorNotice} from '../../../components/ErrorNotice';
-import {Sheet} from '../../../components/sheet/Sheet';
-import type {SheetControl} from '../../../components/sheet/useSheet';
-import {useSubmission} from '../../../hooks/forms/useSubmission';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
+import {ErrorNotice} from '../ErrorNotice';
+import {useSubmission} from '../form/useSubmission';
+import {Sheet} from './Sheet';
+import type {SheetControl} from './useSheet';
 
 interface ConfirmationSheetProps extends PropsWithChildren {
   sheet: SheetControl;

@@ -1,10 +1,10 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
-import {getErrorCode} from '../../utils/errors';
-import type {ErrorCode} from '../../utils/errors';
+import {type ErrorCode, getErrorCode} from '../../utils/errors';
+import {showToast} from '../toast/showToast';
 import {useErrorMessage} from './useErrorMessage';
 
-interface Submission<Args extends unknown[]> {
+export interface Submission<Args extends unknown[]> {
   /** Never rejects. Does nothing while an earlier call is pending. */
   submit: (...args: Args) => Promise<void>;
   isSubmitting: boolean;
@@ -13,7 +13,10 @@ interface Submission<Args extends unknown[]> {
   clearError: () => void;
 }
 
-/** Tracks the pending and error states of `action`, which is usually a form's `handleSubmit(onValid)`. */
+/**
+ * Tracks the pending and error states of `action`, which is usually a form's `handleSubmit(onValid)`.
+ * A rejection after the component has unmounted is shown as a toast.
+ */
 export function useSubmission<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): Submission<Args> {
@@ -22,9 +25,25 @@ export function useSubmission<Args extends unknown[]>(
   const [errorCode, setErrorCode] = useState<ErrorCode>();
   // A second tap can arrive before the render that disables the button.
   const isPendingRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function clearError(): void {
     setErrorCode(undefined);
+  }
+
+  function reportError(code: ErrorCode): void {
+    if (isMountedRef.current) {
+      setErrorCode(code);
+    } else {
+      showToast({message: getErrorMessage(code), isError: true});
+    }
   }
 
   async function submit(...args: Args): Promise<void> {
@@ -37,7 +56,7 @@ export function useSubmission<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      setErrorCode(getErrorCode(error));
+      reportError(getErrorCode(error));
     } finally {
       isPendingRef.current = false;
       setIsSubmitting(false);
