@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 
 import {type ErrorCode, getErrorCode} from '../../utils/errors';
 import {showToast} from '../toast/showToast';
-import {useErrorMessage} from './useErrorMessage';
+import {type ErrorMessages, useErrorMessage} from './useErrorMessage';
 
 export interface Submission<Args extends unknown[]> {
   /** Never rejects. Does nothing while an earlier call is pending. */
@@ -19,8 +19,9 @@ export interface Submission<Args extends unknown[]> {
  */
 export function useSubmission<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
+  messageOverrides?: ErrorMessages,
 ): Submission<Args> {
-  const getErrorMessage = useErrorMessage();
+  const getErrorMessage = useErrorMessage(messageOverrides);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorCode, setErrorCode] = useState<ErrorCode>();
   // A second tap can arrive before the render that disables the button.

@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 
 import type {DaySummary} from '../../guidance';
 import {formatDate, joinDetails} from '../../utils/formatting';
-import {formatMeanPain} from './formatNumbers';
+import {formatPainLevel} from '../shared/formatPain';
 
 const YEAR_LENGTH = 'YYYY'.length;
 
@@ -17,7 +17,7 @@ export function describeDay(
   t: TFunction<'diary'>,
 ): string {
   const details = joinDetails([
-    meanPain !== null && t('day.meanPain', {level: formatMeanPain(meanPain)}),
+    meanPain !== null && t('day.meanPain', {level: formatPainLevel(meanPain)}),
     activeMinutes !== null && t('day.activeMinutes', {minutes: activeMinutes}),
   ]);
   return details || t('day.nothingLogged');

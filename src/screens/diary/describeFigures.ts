@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 
 import type {PeriodStatistics, Statistic} from '../../guidance';
-import {formatMeanPain} from './formatNumbers';
+import {formatPainLevel} from '../shared/formatPain';
 
 export interface Figure {
   label: string;
@@ -24,7 +24,7 @@ function formatRange(
 }
 
 const FIGURE_FORMATTERS = {
-  meanPain: ({pain}) => pain && formatMeanPain(pain.mean),
+  meanPain: ({pain}) => pain && formatPainLevel(pain.mean),
   activeMinutes: ({activeMinutes}) =>
     activeMinutes && activeMinutes.mean.toFixed(0),
   hardDays: ({pain, hardDayCount}) => pain && String(hardDayCount),

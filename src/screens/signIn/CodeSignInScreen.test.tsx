@@ -62,6 +62,7 @@ test('rejects an incomplete code without a request', async () => {
 test.each([
   ['invalidCode', /isn’t right/],
   ['codeExpired', /ask for a new one/],
+  ['storage', /screen lock/],
   ['accountDeleted', /account has been deleted/],
   ['offline', /internet connection/],
 ] as const)(

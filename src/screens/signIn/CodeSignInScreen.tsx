@@ -6,13 +6,13 @@ import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {useSubmission} from '../../components/form/useSubmission';
 import {useSignIn} from '../../hooks/account/useSignIn';
 import type {RootStackParamList} from '../../types/navigation';
 import {CODE_LENGTH} from './codeInput';
 import {CodeField} from './components/CodeField';
 import {ResendCard} from './components/ResendCard';
 import {SignInLayout} from './components/SignInLayout';
+import {useSignInSubmission} from './useSignInSubmission';
 
 export function CodeSignInScreen(): ReactElement {
   const {t} = useTranslation('signIn');
@@ -31,7 +31,7 @@ export function CodeSignInScreen(): ReactElement {
         t('code.incomplete', {length: CODE_LENGTH}),
     },
   });
-  const signIn = useSubmission(
+  const signIn = useSignInSubmission(
     handleSubmit(({code}) => verifyCode(params.email, code)),
   );
 

@@ -51,6 +51,7 @@ test('requires the address and the password', async () => {
 
 test.each([
   ['invalidCredentials', /don’t match/],
+  ['storage', /screen lock/],
   ['accountDeleted', /account has been deleted/],
   ['rateLimited', /too many tries/],
 ] as const)(

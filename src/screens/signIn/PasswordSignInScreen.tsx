@@ -14,6 +14,7 @@ import {EmailField} from './components/EmailField';
 import {ExpiredSessionNotice} from './components/ExpiredSessionNotice';
 import {PasswordField} from './components/PasswordField';
 import {SignInLayout} from './components/SignInLayout';
+import {useSignInSubmission} from './useSignInSubmission';
 import {useStartCodeSignIn} from './useStartCodeSignIn';
 
 export function PasswordSignInScreen(): ReactElement {
@@ -25,7 +26,7 @@ export function PasswordSignInScreen(): ReactElement {
     useForm({
       defaultValues: {email: params.email, password: ''},
     });
-  const signIn = useSubmission(
+  const signIn = useSignInSubmission(
     handleSubmit(({email, password}) => signInWithPassword(email, password)),
   );
   const codeRequest = useSubmission(async () => {

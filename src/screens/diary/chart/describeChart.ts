@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import compact from 'lodash/compact';
 
 import {type DaySummary, getMean} from '../../../guidance';
-import {formatMeanPain} from '../formatNumbers';
+import {formatPainLevel} from '../../shared/formatPain';
 
 /** Returns the chart's text alternative. */
 export function describeChart(
@@ -27,7 +27,7 @@ export function describeChart(
 
   return compact([
     t('chart.description.period', {dayCount: days.length}),
-    describeSeries('meanPain', formatMeanPain),
+    describeSeries('meanPain', formatPainLevel),
     describeSeries('activeMinutes', minutes => minutes.toFixed(0)),
   ]).join(' ');
 }

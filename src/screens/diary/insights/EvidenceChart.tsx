@@ -7,7 +7,7 @@ import {MAX_PAIN_LEVEL} from '../../../constants/limits';
 import type {EffectClassification, EffectEvidence} from '../../../guidance';
 import {useAppTheme} from '../../../themes/appTheme';
 import type {ColorRole} from '../../../themes/palettes';
-import {formatMeanPain} from '../formatNumbers';
+import {formatPainLevel} from '../../shared/formatPain';
 
 interface PainBarProps {
   label: string;
@@ -24,7 +24,7 @@ function PainBar({label, level, color}: PainBarProps): ReactElement {
           {label}
         </AppText>
         <AppText variant="heading" color={color} isScaleCapped>
-          {formatMeanPain(level)}
+          {formatPainLevel(level)}
         </AppText>
       </View>
       <View
@@ -62,8 +62,8 @@ export function EvidenceChart({
       accessible
       role="img"
       aria-label={t('evidence.chart.description', {
-        after: formatMeanPain(meanPainAfter),
-        usual: formatMeanPain(overallMeanPain),
+        after: formatPainLevel(meanPainAfter),
+        usual: formatPainLevel(overallMeanPain),
       })}
       className="gap-2">
       <PainBar

@@ -9,7 +9,7 @@ import {Touchable} from '../../../components/Touchable';
 import type {Effect} from '../../../guidance';
 import {useCategoriesById} from '../../../hooks/categories/useCategories';
 import {useAppTheme} from '../../../themes/appTheme';
-import {formatEffect} from '../formatNumbers';
+import {formatEffect} from '../../shared/formatPain';
 import {getInconclusiveReason} from './describeEffect';
 
 interface InconclusiveNoticeProps {

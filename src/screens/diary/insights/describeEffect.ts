@@ -3,7 +3,7 @@ import type {TFunction} from 'i18next';
 import {type Effect, MIN_SAMPLE_COUNT} from '../../../guidance';
 import type {Category} from '../../../types/records';
 import {joinDetails} from '../../../utils/formatting';
-import {formatEffect} from '../formatNumbers';
+import {formatEffect} from '../../shared/formatPain';
 
 /** Returns the figure and the sample count, or how many samples are missing. */
 export function describeEffect(

@@ -1,5 +1,4 @@
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
@@ -15,6 +14,7 @@ import {
   getLocalMinuteOfDay,
   parseTime,
 } from '../../../utils/dates';
+import {formatPainLevel} from '../../shared/formatPain';
 import {AnimatedCurve} from './AnimatedCurve';
 import {BlockMarks} from './BlockMarks';
 import {ChartAxes} from './ChartAxes';
@@ -51,8 +51,8 @@ export function PainChart({
   const textAlternative = [
     t('chart.description', {
       summary: describeCurve(t, curve),
-      startLevel: curve[0].level.toFixed(1),
-      endLevel: curve[curve.length - 1].level.toFixed(1),
+      startLevel: formatPainLevel(curve[0].level),
+      endLevel: formatPainLevel(curve[curve.length - 1].level),
     }),
     ...loggedPoints.map(({level, minuteOfDay}) =>
       t('chart.loggedPoint', {level, time: formatTime(minuteOfDay)}),

@@ -50,7 +50,7 @@ export function GoalProgressRow({
       subtitle={
         isReached
           ? t('goals.reached', {count: minutes})
-          : t('goals.progress', {minutes, target})
+          : t('goals.progress', {minutes, count: target})
       }
     />
   );

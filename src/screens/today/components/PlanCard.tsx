@@ -31,7 +31,7 @@ export function PlanCard({dayPlan, onOpenFlare}: PlanCardProps): ReactElement {
   const progress =
     dayPlan.status === 'draft' && doneMinutes === 0
       ? t('plan.draft', {count: totalMinutes})
-      : t('plan.progress', {doneMinutes, totalMinutes});
+      : t('plan.progress', {doneMinutes, count: totalMinutes});
   const isFinished =
     dayPlan.blocks.length > 0 &&
     dayPlan.blocks.every(block => block.status !== 'planned');

@@ -9,6 +9,7 @@ import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/sheet/Sheet';
 import {EFFECT_HISTORY_DAY_COUNT} from '../../../guidance';
+import {formatPainLevel} from '../../shared/formatPain';
 import {ChartLegend} from '../chart/ChartLegend';
 import {PainChart} from '../chart/PainChart';
 import type {PlanSheetProps} from './planSheetProps';
@@ -36,7 +37,7 @@ export function ExplanationSheet({
         leading={<IconTile icon={Sunrise} />}
         title={t('explanation.start.title')}
         subtitle={t('explanation.start.message', {
-          level: dayPlan.startLevel.toFixed(1),
+          level: formatPainLevel(dayPlan.startLevel),
         })}
       />
       <ListRow
