@@ -2,15 +2,12 @@ import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
 import {useMemo, useState} from 'react';
 
-import {STARTER_CATEGORIES} from '../../constants/categories';
-import type {StarterCategoryKey} from '../../constants/categories';
+import {STARTER_CATEGORY_KEYS} from '../../constants/categories';
 import type {Category} from '../../types/records';
 import {getStarterCategoryId} from '../../utils/recordIds';
 import {useUser} from '../account/useUser';
 import {useActiveCategories} from '../categories/useCategories';
 import {useGuidanceDiary} from '../entries/useGuidanceDiary';
-
-const STARTER_KEYS = Object.keys(STARTER_CATEGORIES) as StarterCategoryKey[];
 
 /** Active categories, most used first; ties put the user's own before the starter set. */
 export function useCategoriesByUsage(): Category[] {
@@ -24,7 +21,7 @@ export function useCategoriesByUsage(): Category[] {
 
   return useMemo(() => {
     const starterIds = userId
-      ? STARTER_KEYS.map(key => getStarterCategoryId(userId, key))
+      ? STARTER_CATEGORY_KEYS.map(key => getStarterCategoryId(userId, key))
       : [];
     return sortBy(
       categories,

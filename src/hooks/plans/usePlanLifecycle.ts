@@ -6,7 +6,7 @@ import {useAppDispatch, useAppSelector} from '../useStore';
 
 interface PlanLifecycle {
   hasFailed: boolean;
-  retry: () => void;
+  runReconciliation: () => void;
 }
 
 /** Generates today's plan and closes earlier ones, whenever either is due. */
@@ -29,5 +29,5 @@ export function usePlanLifecycle(): PlanLifecycle {
     }
   }, [needsPlan, hasExpiredPlans, runReconciliation]);
 
-  return {hasFailed, retry: runReconciliation};
+  return {hasFailed, runReconciliation};
 }

@@ -15,8 +15,8 @@ import {useSubmission} from '../../components/form/useSubmission';
 import {IconTile} from '../../components/IconTile';
 import {Illustration} from '../../components/illustrations/Illustration';
 import {ListRow} from '../../components/ListRow';
+import {OnboardingStep} from '../../components/OnboardingStep';
 import {useOnboarding} from '../../hooks/account/useOnboarding';
-import {OnboardingStep} from './components/OnboardingStep';
 
 const OVERVIEW_ROWS = [
   {key: 'log', icon: NotebookPen},

@@ -7,8 +7,8 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ErrorNotice} from '../../components/ErrorNotice';
 import {useSubmission} from '../../components/form/useSubmission';
+import {OnboardingStep} from '../../components/OnboardingStep';
 import {useOnboarding} from '../../hooks/account/useOnboarding';
-import {OnboardingStep} from './components/OnboardingStep';
 import {QuestionField} from './components/QuestionField';
 import {SignOutRow} from './components/SignOutRow';
 import {

@@ -1,15 +1,16 @@
 import {
+  type RouteProp,
   useNavigation,
   useRoute,
-  type RouteProp,
 } from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
+import {SegmentedProgressBar} from '../../components/SegmentedProgressBar';
 import {useExercise} from '../../hooks/exercises/useExercise';
 import type {Exercise} from '../../types/exercises';
 import type {RootStackParamList} from '../../types/navigation';
@@ -18,7 +19,6 @@ import {DoneFooter} from './components/DoneFooter';
 import {UnavailableExercise} from './components/UnavailableExercise';
 import {formatCountdown} from './durations';
 import {PlayerControls} from './player/PlayerControls';
-import {StepProgress} from './player/StepProgress';
 import {StepVisual} from './player/StepVisual';
 import {useHandsFreeCues} from './player/useHandsFreeCues';
 import {usePlayback} from './player/usePlayback';
@@ -55,7 +55,10 @@ function ExercisePlayer({exercise}: {exercise: Exercise}): ReactElement {
         />
       }>
       <Card className="grow">
-        <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
+        <SegmentedProgressBar
+          filledCount={stepIndex + 1}
+          segmentCount={stepCount}
+        />
         <StepVisual exercise={exercise} playback={playback} />
         <View className="grow justify-center">
           <AppText

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ErrorNotice} from '../../components/ErrorNotice';
 import {useSubmission} from '../../components/form/useSubmission';
+import {OnboardingStep} from '../../components/OnboardingStep';
 import {MAX_GOAL_COUNT} from '../../constants/limits';
 import {useOnboarding} from '../../hooks/account/useOnboarding';
 import {useGoals} from '../../hooks/goals/useGoals';
-import {OnboardingStep} from '../eligibility/components/OnboardingStep';
 import {GoalsEditor} from './components/GoalsEditor';
 
 export function GoalsSetupScreen(): ReactElement {

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useUser} from '../../hooks/account/useUser';
 import {useActiveCategories} from '../../hooks/categories/useCategories';
+import type {GoalContent} from '../../hooks/goals/goalForm';
 import {useGoals} from '../../hooks/goals/useGoals';
 import {getStarterCategoryId} from '../../utils/recordIds';
-import type {GoalContent} from './goalForm';
 
 const SUGGESTIONS = [
   {categoryKey: 'walking', targetMinutesPerDay: 15},

@@ -1,16 +1,19 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {CheckboxRow} from '../../components/CheckboxRow';
-import {FormTextField} from '../../components/FormTextField';
 import {FormSheet} from '../../components/sheet/FormSheet';
 import type {SheetControl} from '../../components/sheet/useSheet';
 import type {SheetWrite} from '../../components/sheet/useSheetSubmission';
 import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
 import {useNow} from '../../hooks/clock/useNow';
 import {useTimeFormatter} from '../../hooks/formatting/useTimeFormatter';
+import {normalizeNote, useEntryFormRules} from '../../hooks/logging/entryForm';
+import {
+  getActivityInterval,
+  useActivityForm,
+} from '../../hooks/logging/useActivityForm';
 import {useActivitySavedToast} from '../../hooks/logging/useActivitySavedToast';
 import {useOverlappingEntry} from '../../hooks/logging/useOverlappingEntry';
 import {useMatchingBlock} from '../../hooks/plans/useMatchingBlock';
@@ -20,9 +23,8 @@ import {createRecordId} from '../../utils/recordIds';
 import {ActivityAmountFields} from './components/ActivityAmountFields';
 import {CategoryPicker} from './components/CategoryPicker';
 import {EntryTimeField} from './components/EntryTimeField';
+import {NoteField} from './components/NoteField';
 import {OverlapNotice} from './components/OverlapNotice';
-import {normalizeNote, useEntryFormRules} from './entryForm';
-import {getActivityInterval, useActivityForm} from './useActivityForm';
 import {useEntryWriter} from './useEntryWriter';
 
 interface ActivitySheetProps extends EntrySheetParams<ActivityEntry> {
@@ -123,15 +125,7 @@ export function ActivitySheet({
           onChange={setShouldCompleteBlock}
         />
       )}
-      <FormTextField
-        control={control}
-        name="note"
-        rules={rules.note}
-        label={t('note.label')}
-        isLabelInline
-        icon={Pencil}
-        multiline
-      />
+      <NoteField control={control} name="note" />
     </FormSheet>
   );
 }

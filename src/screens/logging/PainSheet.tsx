@@ -1,25 +1,24 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import {type ReactElement, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {FormTextField} from '../../components/FormTextField';
 import {FormSheet} from '../../components/sheet/FormSheet';
 import type {SheetControl} from '../../components/sheet/useSheet';
 import type {SheetWrite} from '../../components/sheet/useSheetSubmission';
 import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
 import {useNow} from '../../hooks/clock/useNow';
-import type {PainEntry} from '../../types/records';
-import {createEntryTime} from '../../utils/entryTime';
-import {createRecordId} from '../../utils/recordIds';
-import {EntryTimeField} from './components/EntryTimeField';
-import {PainLevelField} from './components/PainLevelField';
 import {
   type EntryFormValues,
   getInitialTime,
   normalizeNote,
   useEntryFormRules,
-} from './entryForm';
+} from '../../hooks/logging/entryForm';
+import type {PainEntry} from '../../types/records';
+import {createEntryTime} from '../../utils/entryTime';
+import {createRecordId} from '../../utils/recordIds';
+import {EntryTimeField} from './components/EntryTimeField';
+import {NoteField} from './components/NoteField';
+import {PainLevelField} from './components/PainLevelField';
 import {parsePainLevel} from './painLevels';
 import {useEntryWriter} from './useEntryWriter';
 
@@ -100,15 +99,7 @@ export function PainSheet({
         onChange={timeField.onChange}
         errorMessage={errors.time?.message}
       />
-      <FormTextField
-        control={control}
-        name="note"
-        rules={rules.note}
-        label={t('note.label')}
-        isLabelInline
-        icon={Pencil}
-        multiline
-      />
+      <NoteField control={control} name="note" />
     </FormSheet>
   );
 }

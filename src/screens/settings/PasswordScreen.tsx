@@ -7,6 +7,7 @@ import {Keyboard} from 'react-native';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {PasswordField} from '../../components/form/PasswordField';
 import {useSubmission} from '../../components/form/useSubmission';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
@@ -15,7 +16,6 @@ import {MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH} from '../../constants/limits';
 import {useAccountActions} from '../../hooks/account/useAccountActions';
 import {useUser} from '../../hooks/account/useUser';
 import {countCodePoints} from '../../utils/textInput';
-import {PasswordField} from '../signIn/components/PasswordField';
 import {RequestNotice} from './components/RequestNotice';
 
 export function PasswordScreen(): ReactElement {

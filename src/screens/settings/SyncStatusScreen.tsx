@@ -11,6 +11,7 @@ import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {ConfirmationSheet} from '../../components/sheet/ConfirmationSheet';
 import {useSheet} from '../../components/sheet/useSheet';
+import {useTimestampFormatter} from '../../hooks/formatting/useTimestampFormatter';
 import {useFailedItems} from '../../hooks/sync/useFailedItems';
 import {useSyncActions} from '../../hooks/sync/useSyncActions';
 import {useSyncStatus} from '../../hooks/sync/useSyncStatus';
@@ -19,7 +20,6 @@ import {getDeviceUtcOffsetMin} from '../../utils/dates';
 import {FailedItemCard} from './components/FailedItemCard';
 import {StatusHeader} from './components/StatusHeader';
 import {useSyncSummary} from './useSyncSummary';
-import {useTimestampFormatter} from './useTimestampFormatter';
 
 export function SyncStatusScreen(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);

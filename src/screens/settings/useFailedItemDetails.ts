@@ -12,10 +12,10 @@ import {useEntrySheets} from '../../contexts/EntrySheetsContext';
 import {useCategoriesById} from '../../hooks/categories/useCategories';
 import {useToday} from '../../hooks/clock/useToday';
 import {useTimeFormatter} from '../../hooks/formatting/useTimeFormatter';
+import {useTimestampFormatter} from '../../hooks/formatting/useTimestampFormatter';
 import type {FailedItem} from '../../types/sync';
 import {parseTime} from '../../utils/dates';
 import {formatDate} from '../../utils/formatting';
-import {useTimestampFormatter} from './useTimestampFormatter';
 
 interface FailedItemDetails {
   icon: LucideIcon;

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {useSignIn} from '../../hooks/account/useSignIn';
+import {normalizeEmail} from '../../utils/textInput';
 
 /** Returns a function that requests a code for `email`, then opens the screen that takes it. */
 export function useStartCodeSignIn(): (email: string) => Promise<void> {
@@ -9,6 +10,6 @@ export function useStartCodeSignIn(): (email: string) => Promise<void> {
 
   return async email => {
     await requestCode(email);
-    navigation.navigate('CodeSignIn', {email: email.trim().toLowerCase()});
+    navigation.navigate('CodeSignIn', {email: normalizeEmail(email)});
   };
 }

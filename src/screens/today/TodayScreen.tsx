@@ -22,7 +22,7 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const {dayCount, isComplete} = useBaselineProgress();
   const dayPlan = useDayPlan(today);
-  const {hasFailed, retry} = usePlanLifecycle();
+  const {hasFailed, runReconciliation} = usePlanLifecycle();
   const {syncNow} = useSyncActions();
 
   return (
@@ -38,7 +38,10 @@ export function TodayScreen(): ReactElement {
       ) : (
         <>
           {isComplete ? (
-            <PendingPlanCard hasFailed={hasFailed} onRetry={retry} />
+            <PendingPlanCard
+              hasFailed={hasFailed}
+              onRetry={runReconciliation}
+            />
           ) : (
             <BaselineCard today={today} dayCount={dayCount} />
           )}

@@ -1,6 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import {useController} from 'react-hook-form';
-import type {Control} from 'react-hook-form';
+import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -9,12 +8,8 @@ import {CategoryTile} from '../../../components/CategoryTile';
 import {FormTextField} from '../../../components/FormTextField';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {CATEGORY_TYPES} from '../../../constants/categories';
-import {MAX_CATEGORY_NAME_LENGTH} from '../../../constants/limits';
-import {useCategories} from '../../../hooks/categories/useCategories';
-import {collapseWhitespace} from '../../../utils/collapseWhitespace';
-import {countCodePoints} from '../../../utils/textInput';
-import {findNameConflict} from '../categoryForm';
-import type {CategoryFormValues} from '../categoryForm';
+import type {CategoryFormValues} from '../../../hooks/categories/categoryForm';
+import {useCategoryNameRules} from '../../../hooks/categories/useCategoryNameRules';
 import {ColourPicker} from './ColourPicker';
 import {IconPicker} from './IconPicker';
 
@@ -38,35 +33,17 @@ export function CategoryFields({
   control: Control<CategoryFormValues>;
 }): ReactElement {
   const {t} = useTranslation(['categories', 'common']);
-  const categories = useCategories();
+  const nameRules = useCategoryNameRules();
   const {field: typeField} = useController({control, name: 'type'});
   const {field: colourField} = useController({control, name: 'colour'});
   const {field: iconField} = useController({control, name: 'icon'});
-
-  function validateName(name: string, {id}: CategoryFormValues): string | true {
-    const length = countCodePoints(collapseWhitespace(name));
-    if (length === 0) {
-      return t('form.nameRequired');
-    }
-    if (length > MAX_CATEGORY_NAME_LENGTH) {
-      return t('form.nameTooLong', {limit: MAX_CATEGORY_NAME_LENGTH, length});
-    }
-    const conflict = findNameConflict(categories, {id, name});
-    if (conflict) {
-      return t(
-        conflict.archived ? 'form.nameDuplicateArchived' : 'form.nameDuplicate',
-        {name: conflict.name},
-      );
-    }
-    return true;
-  }
 
   return (
     <>
       <FormTextField
         control={control}
         name="name"
-        rules={{validate: validateName}}
+        rules={nameRules}
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
         enterKeyHint="done"

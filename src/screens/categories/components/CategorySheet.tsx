@@ -9,10 +9,13 @@ import {FormSheet} from '../../../components/sheet/FormSheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
 import {useSheetSubmission} from '../../../components/sheet/useSheetSubmission';
 import {CATEGORY_COLOURS} from '../../../constants/categories';
+import {
+  type CategoryFormValues,
+  normalizeFormValues,
+} from '../../../hooks/categories/categoryForm';
 import {useIsCategoryInUse} from '../../../hooks/categories/useIsCategoryInUse';
 import type {Category} from '../../../types/records';
 import {createRecordId} from '../../../utils/recordIds';
-import {type CategoryFormValues, normalizeFormValues} from '../categoryForm';
 import {useCategoryActions} from '../useCategoryActions';
 import {CategoryFields} from './CategoryFields';
 

@@ -62,7 +62,6 @@ export function SelectableTrendChart({
           onPress={() => setChosenDate(days[selectedIndex - 1].date)}
         />
         <Touchable
-          role="button"
           label={t('chart.openDay', {date: dateLabel, values: valuesLabel})}
           onPress={() => onOpenDate(days[selectedIndex].date)}
           className="min-h-target flex-1 justify-center rounded-tile py-1">

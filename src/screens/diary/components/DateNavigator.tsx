@@ -12,18 +12,9 @@ import {WeekRow} from '../../../components/WeekRow';
 import {isLoggedDay} from '../../../guidance';
 import {useDaySummaries} from '../../../hooks/diary/useDaySummaries';
 import {useAppTheme} from '../../../themes/appTheme';
-import {
-  addDays,
-  createDeviceInstant,
-  DAYS_PER_WEEK,
-  getDeviceDate,
-  listWeekDates,
-  MINUTES_PER_DAY,
-} from '../../../utils/dates';
-import {DateTimePickerPanel} from '../../logging/components/DateTimePickerPanel';
+import {addDays, DAYS_PER_WEEK, listWeekDates} from '../../../utils/dates';
+import {DatePickerPanel} from '../../shared/PickerPanels';
 import {formatDayTitle} from '../describeDay';
-
-const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
 export interface DateNavigatorProps {
   selectedDate: string;
@@ -55,7 +46,6 @@ export function DateNavigator({
           onPress={() => onSelectDate(addDays(selectedDate, -DAYS_PER_WEEK))}
         />
         <Touchable
-          role="button"
           label={t('navigator.openPicker', {date: title})}
           aria-expanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
@@ -78,12 +68,10 @@ export function DateNavigator({
         />
       </View>
       {isPickerOpen && (
-        <DateTimePickerPanel
-          mode="date"
+        <DatePickerPanel
           label={t('navigator.picker')}
-          value={createDeviceInstant(selectedDate, NOON_MINUTE)}
-          maximumDate={createDeviceInstant(today, MINUTES_PER_DAY - 1)}
-          onChange={instant => onSelectDate(getDeviceDate(instant))}
+          value={selectedDate}
+          onChange={onSelectDate}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

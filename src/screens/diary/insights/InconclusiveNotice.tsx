@@ -40,7 +40,6 @@ export function InconclusiveNotice({
 
   return (
     <Touchable
-      role="button"
       label={[title, ...lines].join('. ')}
       onPress={onPress}
       className="gap-0.5 rounded-field p-3"

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import {useCallback, useEffect, useState} from 'react';
 
 import type {StepTiming} from '../../../types/exercises';
-import {MS_PER_MINUTE} from '../../../utils/dates';
+import {MS_PER_MINUTE, MS_PER_SECOND} from '../../../utils/dates';
 import {
   getStepStartSec,
   getTimelinePosition,
@@ -12,7 +12,6 @@ import {
 
 export const TICK_INTERVAL_MS = 250;
 const DOUBLE_TAP_INTERVAL_MS = 500;
-const MS_PER_SECOND = 1000;
 
 interface Timer {
   positionMs: number;

@@ -6,8 +6,8 @@ import {CategoryTile} from '../../../components/CategoryTile';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
 import {useCategory} from '../../../hooks/categories/useCategories';
+import type {GoalContent} from '../../../hooks/goals/goalForm';
 import {joinDetails} from '../../../utils/formatting';
-import type {GoalContent} from '../goalForm';
 
 interface GoalRowProps {
   goal: GoalContent;

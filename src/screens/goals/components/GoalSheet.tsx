@@ -6,17 +6,17 @@ import {FormSheet} from '../../../components/sheet/FormSheet';
 import type {SheetControl} from '../../../components/sheet/useSheet';
 import type {SheetWrite} from '../../../components/sheet/useSheetSubmission';
 import {showToast} from '../../../components/toast/showToast';
-import {useGoals} from '../../../hooks/goals/useGoals';
-import {useDeleteWithUndo} from '../../../hooks/records/useDeleteWithUndo';
-import {useRecordActions} from '../../../hooks/records/useRecordActions';
-import type {Goal} from '../../../types/records';
-import {createRecordId} from '../../../utils/recordIds';
 import {
   createFormValues,
   type GoalContent,
   type GoalFormValues,
   parseFormValues,
-} from '../goalForm';
+} from '../../../hooks/goals/goalForm';
+import {useGoals} from '../../../hooks/goals/useGoals';
+import {useDeleteWithUndo} from '../../../hooks/records/useDeleteWithUndo';
+import {useRecordActions} from '../../../hooks/records/useRecordActions';
+import type {Goal} from '../../../types/records';
+import {createRecordId} from '../../../utils/recordIds';
 import {getNextOrder} from '../goalOrder';
 import {GoalFields} from './GoalFields';
 

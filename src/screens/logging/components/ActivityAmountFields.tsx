@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
-import type {UseFormReturn} from 'react-hook-form';
+import {useController, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {DurationField} from '../../../components/form/DurationField';
+import {
+  parseDuration,
+  useDurationRules,
+} from '../../../components/form/durationRules';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import type {ActivityFormValues} from '../useActivityForm';
-import {DurationField, parseDuration, useDurationRules} from './DurationField';
+import type {ActivityFormValues} from '../../../hooks/logging/useActivityForm';
 import {EffortField} from './EffortField';
 
 const PRESET_DURATIONS = [15, 30, 45, 60, 90];

@@ -1,25 +1,19 @@
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Stepper} from '../../../components/Stepper';
 import {TextButton} from '../../../components/TextButton';
 import {useToday} from '../../../hooks/clock/useToday';
-import {
-  addDays,
-  createDeviceInstant,
-  getDeviceDate,
-  getDeviceMinuteOfDay,
-  getLocalDate,
-  getLocalMinuteOfDay,
-  MINUTES_PER_DAY,
-} from '../../../utils/dates';
-import {moveEntryTime, shiftEntryTime} from '../../../utils/entryTime';
-import type {EntryTime} from '../../../utils/entryTime';
+import {useDayFormatter} from '../../../hooks/formatting/useDayFormatter';
 import {useTimeFormatter} from '../../../hooks/formatting/useTimeFormatter';
-import {useDayFormatter} from '../useDayFormatter';
-import {DateTimePickerPanel} from './DateTimePickerPanel';
+import {addDays, getLocalDate, getLocalMinuteOfDay} from '../../../utils/dates';
+import {
+  type EntryTime,
+  moveEntryTime,
+  shiftEntryTime,
+} from '../../../utils/entryTime';
+import {DatePickerPanel, TimePickerPanel} from '../../shared/PickerPanels';
 
 const STEP_MINUTES = 15;
 
@@ -71,12 +65,10 @@ export function EntryTimeEditor({
         />
       </Stepper>
       {pickerMode === 'date' && (
-        <DateTimePickerPanel
-          mode="date"
+        <DatePickerPanel
           label={t('time.day')}
-          value={createDeviceInstant(date, minuteOfDay)}
-          maximumDate={createDeviceInstant(today, MINUTES_PER_DAY - 1)}
-          onChange={instant => changeDate(getDeviceDate(instant))}
+          value={date}
+          onChange={changeDate}
           onClose={() => setPickerMode(null)}
         />
       )}
@@ -96,12 +88,11 @@ export function EntryTimeEditor({
         />
       </Stepper>
       {pickerMode === 'time' && (
-        <DateTimePickerPanel
-          mode="time"
+        <TimePickerPanel
           label={timeLabel}
-          value={createDeviceInstant(date, minuteOfDay)}
-          onChange={instant =>
-            onChange(moveEntryTime(value, date, getDeviceMinuteOfDay(instant)))
+          value={minuteOfDay}
+          onChange={newMinuteOfDay =>
+            onChange(moveEntryTime(value, date, newMinuteOfDay))
           }
           onClose={() => setPickerMode(null)}
         />

@@ -1,18 +1,16 @@
 import Clock from 'lucide-react-native/icons/clock';
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {FieldError} from '../../../components/FieldError';
 import {Touchable} from '../../../components/Touchable';
+import {useDayFormatter} from '../../../hooks/formatting/useDayFormatter';
 import {useTimeFormatter} from '../../../hooks/formatting/useTimeFormatter';
 import {useAppTheme} from '../../../themes/appTheme';
 import {getLocalDate, getLocalMinuteOfDay} from '../../../utils/dates';
-import {useDayFormatter} from '../useDayFormatter';
-import {EntryTimeEditor} from './EntryTimeEditor';
-import type {EntryTimeEditorProps} from './EntryTimeEditor';
+import {EntryTimeEditor, type EntryTimeEditorProps} from './EntryTimeEditor';
 
 interface EntryTimeFieldProps extends Omit<EntryTimeEditorProps, 'timeLabel'> {
   kind: 'pain' | 'activity';

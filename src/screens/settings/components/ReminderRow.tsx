@@ -48,7 +48,6 @@ export function ReminderRow({
     <View>
       <View className="flex-row items-center">
         <Touchable
-          role="button"
           label={t('reminders.edit', {time})}
           onPress={onEdit}
           className="-ml-2 min-h-target flex-1 flex-row items-center gap-3 rounded-tile pl-2">

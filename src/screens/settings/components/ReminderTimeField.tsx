@@ -9,19 +9,11 @@ import {IconButton} from '../../../components/IconButton';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Touchable} from '../../../components/Touchable';
 import {useTimeFormatter} from '../../../hooks/formatting/useTimeFormatter';
-import {
-  createDeviceInstant,
-  getDeviceMinuteOfDay,
-  MINUTES_PER_DAY,
-  parseTime,
-  serializeTime,
-} from '../../../utils/dates';
-import {DateTimePickerPanel} from '../../logging/components/DateTimePickerPanel';
+import {MINUTES_PER_DAY, parseTime, serializeTime} from '../../../utils/dates';
+import {TimePickerPanel} from '../../shared/PickerPanels';
 import {REMINDER_PRESETS} from '../reminderPresets';
 
 const STEP_MINUTES = 15;
-/** The picker needs a date; this one has no daylight saving transition. */
-const PICKER_DATE = '2025-01-15';
 
 interface ReminderTimeFieldProps {
   time: string;
@@ -54,7 +46,6 @@ export function ReminderTimeField({
           onPress={() => shiftTime(-STEP_MINUTES)}
         />
         <Touchable
-          role="button"
           label={t('reminders.pickTime', {time: formatTime(minuteOfDay)})}
           aria-expanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
@@ -81,13 +72,10 @@ export function ReminderTimeField({
         />
       </View>
       {isPickerOpen && (
-        <DateTimePickerPanel
-          mode="time"
+        <TimePickerPanel
           label={t('reminders.time')}
-          value={createDeviceInstant(PICKER_DATE, minuteOfDay)}
-          onChange={instant =>
-            onChange(serializeTime(getDeviceMinuteOfDay(instant)))
-          }
+          value={minuteOfDay}
+          onChange={newMinuteOfDay => onChange(serializeTime(newMinuteOfDay))}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -42,7 +42,6 @@ export function RemindersCard(): ReactElement {
         ))}
         {reminders.length < MAX_REMINDER_COUNT ? (
           <Touchable
-            role="button"
             label={t('reminders.add')}
             onPress={() => sheet.open({})}
             className="-mx-2 min-h-target flex-row items-center gap-3 rounded-tile px-2">

@@ -68,7 +68,7 @@ export function AddBlockSheet({sheet, dayPlan}: PlanSheetProps): ReactElement {
       )}
       <BlockTimingFields
         control={control}
-        date={dayPlan.date}
+
         isPastMidnight={block !== null && editedBlocks === null}
       />
     </Sheet>

@@ -96,7 +96,7 @@ export function BlockSheet({
       )}
       <BlockTimingFields
         control={control}
-        date={dayPlan.date}
+
         isPastMidnight={editedBlocks === null}
       />
       {!isSkipped && (

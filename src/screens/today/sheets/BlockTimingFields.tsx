@@ -2,23 +2,19 @@ import type {ReactElement} from 'react';
 import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {
-  DurationField,
-  useDurationRules,
-} from '../../logging/components/DurationField';
+import {DurationField} from '../../../components/form/DurationField';
+import {useDurationRules} from '../../../components/form/durationRules';
 import {StartTimeField} from './StartTimeField';
 import type {BlockFormValues} from './useBlockForm';
 
 interface BlockTimingFieldsProps {
   control: Control<BlockFormValues>;
-  date: string;
   /** The values would make a block start after midnight. */
   isPastMidnight: boolean;
 }
 
 export function BlockTimingFields({
   control,
-  date,
   isPastMidnight,
 }: BlockTimingFieldsProps): ReactElement {
   const {t} = useTranslation('today');
@@ -38,7 +34,6 @@ export function BlockTimingFields({
         errorMessage={duration.fieldState.error?.message}
       />
       <StartTimeField
-        date={date}
         minuteOfDay={start.field.value}
         onChange={start.field.onChange}
         errorMessage={isPastMidnight ? t('edit.pastMidnight') : undefined}

@@ -1,5 +1,4 @@
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -8,12 +7,8 @@ import {FieldError} from '../../../components/FieldError';
 import {Stepper} from '../../../components/Stepper';
 import {Touchable} from '../../../components/Touchable';
 import {useTimeFormatter} from '../../../hooks/formatting/useTimeFormatter';
-import {
-  createDeviceInstant,
-  getDeviceMinuteOfDay,
-  MINUTES_PER_DAY,
-} from '../../../utils/dates';
-import {DateTimePickerPanel} from '../../logging/components/DateTimePickerPanel';
+import {MINUTES_PER_DAY} from '../../../utils/dates';
+import {TimePickerPanel} from '../../shared/PickerPanels';
 
 const STEP_MINUTES = 15;
 const LAST_STEP_MINUTE = MINUTES_PER_DAY - STEP_MINUTES;
@@ -31,14 +26,12 @@ function getPreviousStartMinute(minuteOfDay: number): number {
 }
 
 interface StartTimeFieldProps {
-  date: string;
   minuteOfDay: number;
   onChange: (minuteOfDay: number) => void;
   errorMessage?: string;
 }
 
 export function StartTimeField({
-  date,
   minuteOfDay,
   onChange,
   errorMessage,
@@ -72,11 +65,10 @@ export function StartTimeField({
         </Touchable>
       </Stepper>
       {isPickerOpen && (
-        <DateTimePickerPanel
-          mode="time"
+        <TimePickerPanel
           label={t('edit.start')}
-          value={createDeviceInstant(date, minuteOfDay)}
-          onChange={instant => onChange(getDeviceMinuteOfDay(instant))}
+          value={minuteOfDay}
+          onChange={onChange}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,8 +1,8 @@
 import {type Control, useForm} from 'react-hook-form';
 
+import {parseDuration} from '../../../components/form/durationRules';
 import type {BlockChange} from '../../../guidance';
 import {parseTime, serializeTime} from '../../../utils/dates';
-import {parseDuration} from '../../logging/components/DurationField';
 
 type BlockTiming = Required<BlockChange>;
 

@@ -1,6 +1,6 @@
-import {useTimeFormatter} from '../../hooks/formatting/useTimeFormatter';
 import {getLocalDate, getLocalMinuteOfDay} from '../../utils/dates';
-import {useDayFormatter} from '../logging/useDayFormatter';
+import {useDayFormatter} from './useDayFormatter';
+import {useTimeFormatter} from './useTimeFormatter';
 
 /** Returns a function that formats the day and time of `timestamp` at `utcOffsetMin`. */
 export function useTimestampFormatter(): (

@@ -1,13 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import {useState} from 'react';
-import type {ComponentProps, ReactElement} from 'react';
+import {type ComponentProps, type ReactElement, useState} from 'react';
 import type {FieldPathByValue, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {FormTextField} from '../../../components/FormTextField';
-import {IconButton} from '../../../components/IconButton';
+import {FormTextField} from '../FormTextField';
+import {IconButton} from '../IconButton';
 
 export function PasswordField<
   Values extends FieldValues,

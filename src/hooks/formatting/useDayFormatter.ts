@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {useToday} from '../../hooks/clock/useToday';
 import {addDays} from '../../utils/dates';
 import {formatDate} from '../../utils/formatting';
+import {useToday} from '../clock/useToday';
 
 /** Returns a function that formats a date as "Today", "Yesterday" or "Mon 4 Jan". */
 export function useDayFormatter(): (date: string) => string {

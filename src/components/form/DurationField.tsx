@@ -3,35 +3,17 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 
-import {AppText, SCALE_CAP_PROPS} from '../../../components/AppText';
-import {FieldError} from '../../../components/FieldError';
-import {Stepper} from '../../../components/Stepper';
 import {
   MAX_DURATION_MINUTES,
   MIN_DURATION_MINUTES,
-} from '../../../constants/limits';
-import {useAppTheme} from '../../../themes/appTheme';
-import {parseWholeNumber} from '../../../utils/textInput';
+} from '../../constants/limits';
+import {useAppTheme} from '../../themes/appTheme';
+import {AppText, SCALE_CAP_PROPS} from '../AppText';
+import {FieldError} from '../FieldError';
+import {Stepper} from '../Stepper';
+import {parseDuration} from './durationRules';
 
 const STEP_MINUTES = 5;
-
-export function parseDuration(text: string): number | null {
-  return parseWholeNumber(text, MIN_DURATION_MINUTES, MAX_DURATION_MINUTES);
-}
-
-export function useDurationRules(): {
-  validate: (text: string) => true | string;
-} {
-  const {t} = useTranslation('logging');
-  return {
-    validate: text =>
-      parseDuration(text) !== null ||
-      t('duration.invalid', {
-        min: MIN_DURATION_MINUTES,
-        max: MAX_DURATION_MINUTES,
-      }),
-  };
-}
 
 interface DurationFieldProps {
   label: string;

@@ -1,10 +1,6 @@
-import {
-  MAX_DURATION_MINUTES,
-  MIN_DURATION_MINUTES,
-} from '../../constants/limits';
+import {parseDuration} from '../../components/form/durationRules';
 import type {Goal} from '../../types/records';
 import {collapseWhitespace} from '../../utils/collapseWhitespace';
-import {parseWholeNumber} from '../../utils/textInput';
 
 /** The fields of a goal that the form edits. */
 export type GoalContent = Pick<
@@ -16,10 +12,6 @@ export interface GoalFormValues {
   text: string;
   categoryId: string | null;
   minutes: string;
-}
-
-export function parseTargetMinutes(text: string): number | null {
-  return parseWholeNumber(text, MIN_DURATION_MINUTES, MAX_DURATION_MINUTES);
 }
 
 export function createFormValues(content?: GoalContent): GoalFormValues {
@@ -34,6 +26,6 @@ export function parseFormValues(values: GoalFormValues): GoalContent {
   return {
     text: collapseWhitespace(values.text),
     categoryId: values.categoryId,
-    targetMinutesPerDay: parseTargetMinutes(values.minutes),
+    targetMinutesPerDay: parseDuration(values.minutes),
   };
 }

@@ -1,18 +1,16 @@
-import {useForm} from 'react-hook-form';
-import type {UseFormReturn} from 'react-hook-form';
+import {useForm, type UseFormReturn} from 'react-hook-form';
 
-import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
+import {parseDuration} from '../../components/form/durationRules';
 import {DEFAULT_EFFORT_BY_TYPE} from '../../constants/categories';
-import {
-  DEFAULT_DURATION_MINUTES,
-  useActivityDefaults,
-} from '../../hooks/logging/useActivityDefaults';
+import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
 import type {ActivityEntry, Category} from '../../types/records';
 import {MS_PER_MINUTE} from '../../utils/dates';
 import {createEntryTime} from '../../utils/entryTime';
-import {parseDuration} from './components/DurationField';
-import {getInitialTime} from './entryForm';
-import type {EntryFormValues} from './entryForm';
+import {type EntryFormValues, getInitialTime} from './entryForm';
+import {
+  DEFAULT_DURATION_MINUTES,
+  useActivityDefaults,
+} from './useActivityDefaults';
 
 export interface ActivityFormValues extends EntryFormValues {
   /** Empty until a category is selected. */

@@ -7,8 +7,7 @@ import {
   getDeviceDate,
   MINUTES_PER_DAY,
 } from '../../utils/dates';
-import {createEntryTime} from '../../utils/entryTime';
-import type {EntryTime} from '../../utils/entryTime';
+import {createEntryTime, type EntryTime} from '../../utils/entryTime';
 import {countCodePoints} from '../../utils/textInput';
 
 export interface EntryFormValues {

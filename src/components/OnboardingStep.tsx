@@ -1,12 +1,11 @@
-import times from 'lodash/times';
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
-import {Screen} from '../../../components/Screen';
-import {ScreenHeader} from '../../../components/ScreenHeader';
-import {useAppTheme} from '../../../themes/appTheme';
+import {AppText} from './AppText';
+import {Screen} from './Screen';
+import {ScreenHeader} from './ScreenHeader';
+import {SegmentedProgressBar} from './SegmentedProgressBar';
 
 const STEP_COUNT = 3;
 
@@ -26,22 +25,17 @@ export function OnboardingStep({
   children,
 }: OnboardingStepProps): ReactElement {
   const {t} = useTranslation('eligibility');
-  const {colors} = useAppTheme();
-
   return (
     <Screen footer={footer}>
       <View>
         <View className="flex-row items-center gap-1.5 px-3 pt-4">
-          {times(STEP_COUNT, index => (
-            <View
-              key={index}
-              className="h-1.5 flex-1 rounded-full"
-              style={{
-                backgroundColor:
-                  index < stepNumber ? colors.primary : colors.surface,
-              }}
+          <View className="flex-1">
+            <SegmentedProgressBar
+              filledCount={stepNumber}
+              segmentCount={STEP_COUNT}
+              isOnGradient
             />
-          ))}
+          </View>
           <AppText variant="captionLabel" className="ml-1.5">
             {t('step', {stepNumber, stepCount: STEP_COUNT})}
           </AppText>
