@@ -36,7 +36,7 @@ const FIGURE_FORMATTERS = {
   (period: PeriodStatistics, t: TFunction<'diary'>) => string | null
 >;
 
-export type FigureName = keyof typeof FIGURE_FORMATTERS;
+type FigureName = keyof typeof FIGURE_FORMATTERS;
 
 export function describeFigures(
   names: readonly FigureName[],

@@ -88,6 +88,13 @@ test.each([
   },
 );
 
+test('uses the singular for a goal of 1 minute', async () => {
+  const goals = [buildGoal({categoryId: walking.id, targetMinutesPerDay: 1})];
+  await renderScreen(TodayScreen, {records: {categories, goals}});
+
+  expect(screen.getByText('0 of 1 minute today')).toBeOnTheScreen();
+});
+
 test.each([
   [5, 1],
   [4, 0],

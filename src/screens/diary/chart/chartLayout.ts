@@ -10,7 +10,7 @@ export const PLOT_HEIGHT = 112;
 const BAR_CHART_PADDING = {top: 18, right: 14, bottom: 34, left: 10};
 const LINE_CHART_PADDING = {top: 16, right: 18, bottom: 12, left: 10};
 
-export interface ChartFrame {
+interface ChartFrame {
   top: number;
   left: number;
   width: number;

@@ -9,7 +9,7 @@ export interface TimelinePosition {
   remainingSec: number;
 }
 
-export interface BreathPhase {
+interface BreathPhase {
   direction: 'inhale' | 'exhale';
   /** The current second of this inhalation or exhalation, from 1. */
   count: number;

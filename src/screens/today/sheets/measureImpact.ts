@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import {getCurvePeak} from '../../../guidance';
 import type {DayPlan} from '../../../hooks/plans/useDayPlan';
 
-export interface EditImpact {
+interface EditImpact {
   /** Minutes that the block gains; negative when it is shortened. */
   addedMinutes: number;
   /** Of the day's final level, or of its peak when the block only moves. To one decimal. */
