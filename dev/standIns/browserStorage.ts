@@ -1,4 +1,4 @@
-import {delMany, getMany, keys as getAllKeys, setMany} from 'idb-keyval';
+import {clear, delMany, getMany, keys as getAllKeys, setMany} from 'idb-keyval';
 
 import type {
   KeyValueStorage,
@@ -27,6 +27,7 @@ export const browserStorage: KeyValueStorage = {
   },
   setMany: entries => setMany(Object.entries(entries)),
   removeMany: keys => delMany(keys),
+  clear: () => clear(),
 };
 
 export const browserTokenStorage: TokenStorage = {

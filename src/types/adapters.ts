@@ -10,6 +10,7 @@ export interface KeyValueStorage {
   /** Writes all of `entries` or none of them. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
 }
 
 export interface SessionTokens {

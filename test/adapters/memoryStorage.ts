@@ -43,5 +43,9 @@ export function createMemoryStorage(): MemoryStorage {
       throwIfFailureIsDue('write');
       keys.forEach(key => values.delete(key));
     },
+    async clear() {
+      throwIfFailureIsDue('write');
+      values.clear();
+    },
   };
 }

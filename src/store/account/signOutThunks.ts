@@ -26,8 +26,7 @@ export function clearDataOutsideStorage(): AppThunk<Promise<void>> {
 export function wipeLocalData(): AppThunk<Promise<void>> {
   return (dispatch, _getState, {adapters: {storage}, storageMutex}) =>
     storageMutex.runExclusive(async () => {
-      const keys = await storage.getAllKeys().catch(throwStorageError);
-      await storage.removeMany(keys).catch(throwStorageError);
+      await storage.clear().catch(throwStorageError);
       dispatch(localDataWiped());
       // Clearing the tokens aborts the session's signal while the mutex is
       // held, so a sync in flight cannot write afterwards.
