@@ -10,6 +10,7 @@ const NATIVE_ONLY_MODULES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@sayem314/react-native-keep-awake',
+  'react-native-file-access',
   'react-native-get-random-values',
   'react-native-localize',
   'react-native-nitro-modules',

@@ -16,4 +16,5 @@ export const browserSharing: Sharing = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  async deleteSharedFiles() {},
 };

@@ -21,6 +21,7 @@ export type StoreAdapters = Pick<
   | 'connectivity'
   | 'pushGateway'
   | 'reminderScheduler'
+  | 'sharing'
   | 'deviceLocale'
 >;
 

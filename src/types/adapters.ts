@@ -45,10 +45,12 @@ export interface SharedFile {
   content: string;
 }
 
-/** Each method resolves when the share sheet closes, also when the user cancels. */
+/** Each share method resolves when the share sheet closes, also when the user cancels. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copy that `shareFile` left on the device. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface KeepAwake {

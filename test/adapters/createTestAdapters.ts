@@ -52,6 +52,9 @@ function createFakeSharing(): FakeSharing {
     async shareFile(file) {
       sharedFiles.push(file);
     },
+    async deleteSharedFiles() {
+      sharedFiles.length = 0;
+    },
   };
 }
 

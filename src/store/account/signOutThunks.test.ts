@@ -33,13 +33,19 @@ beforeEach(async () => {
   await device.dispatch(saveRecord('goals', buildGoal()));
   device.adapters.storage.values.set('exercises', '{}');
   jest.spyOn(device.adapters.reminderScheduler, 'replaceSchedule');
+  await device.adapters.sharing.shareFile({
+    fileName: 'diary.csv',
+    mimeType: 'text/csv',
+    content: '',
+  });
 });
 
 async function expectDeviceWiped() {
-  const {storage, tokenStorage, reminderScheduler} = device.adapters;
+  const {storage, tokenStorage, reminderScheduler, sharing} = device.adapters;
   expect([...storage.values.keys()]).toEqual([]);
   expect(await tokenStorage.readTokens()).toBeNull();
   expect(reminderScheduler.replaceSchedule).toHaveBeenCalledWith([]);
+  expect(sharing.sharedFiles).toEqual([]);
   expect(selectGoals(device.getState())).toEqual([]);
   expect(selectAppStage(device.getState())).toBe('signedOut');
 }

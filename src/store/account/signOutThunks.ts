@@ -10,14 +10,15 @@ import {sessionChanged} from './accountSlice';
 import {selectUser} from './selectors';
 
 /**
- * Removes the tokens and the scheduled reminders. Never rejects: a failure must
- * not block a sign-in, and each launch with an empty storage repeats it.
+ * Removes the tokens, the scheduled reminders and the last export. Never rejects:
+ * a failure must not block a sign-in, and each launch with an empty storage repeats it.
  */
 export function clearDataOutsideStorage(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, {adapters, session}) => {
     await Promise.allSettled([
       session.clearTokens(),
       adapters.reminderScheduler.replaceSchedule([]),
+      adapters.sharing.deleteSharedFiles(),
     ]);
   };
 }
