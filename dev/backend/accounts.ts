@@ -4,6 +4,8 @@ import chunk from 'lodash/chunk';
 import mergeWith from 'lodash/mergeWith';
 
 import type {components} from '../../src/api/schema';
+import {MAX_PUSH_RECORD_COUNT} from '../../src/constants/sync';
+import {COLLECTION_NAMES} from '../../src/sync/replica';
 import type {SessionTokens} from '../../src/types/adapters';
 import type {RecordSet} from '../../src/types/records';
 import type {Backend} from './configuration';
@@ -17,18 +19,6 @@ export interface Account {
   /** Sends requests with the access token of `tokens`. */
   http: AxiosInstance;
 }
-
-const MAX_PUSH_SIZE = 500;
-
-/** Categories come first: the server refuses a record whose category it lacks. */
-const COLLECTIONS = [
-  'categories',
-  'goals',
-  'activityEntries',
-  'painEntries',
-  'plans',
-  'reminders',
-] as const;
 
 /** Starts a new session. The first sign-in of `email` creates its account. */
 export async function signInWithCode(
@@ -72,8 +62,11 @@ export async function pushRecords(
   {http}: Account,
   records: Partial<RecordSet>,
 ): Promise<void> {
-  for (const collection of COLLECTIONS) {
-    for (const batch of chunk<unknown>(records[collection], MAX_PUSH_SIZE)) {
+  for (const collection of COLLECTION_NAMES) {
+    for (const batch of chunk<unknown>(
+      records[collection],
+      MAX_PUSH_RECORD_COUNT,
+    )) {
       const {data} = await http.post<Schemas['PushResponse']>('/sync', {
         [collection]: batch,
       });

@@ -7,8 +7,10 @@ import {v5 as uuidv5} from 'uuid';
 import {
   DEFAULT_EFFORT_BY_TYPE,
   STARTER_CATEGORIES,
+  STARTER_CATEGORY_KEYS,
   type StarterCategoryKey,
 } from '../../src/constants/categories';
+import {GENERATED_UPDATED_AT} from '../../src/constants/sync';
 import type {
   ActivityEntry,
   Category,
@@ -47,13 +49,12 @@ export function getDateInTimeZone(instant: Date, timeZone: string): string {
 }
 
 function createCategories({getCategoryId}: DiaryOptions): Category[] {
-  const keys = Object.keys(STARTER_CATEGORIES) as StarterCategoryKey[];
-  return keys.map(key => ({
+  return STARTER_CATEGORY_KEYS.map(key => ({
     ...STARTER_CATEGORIES[key],
     id: getCategoryId(key),
     name: upperFirst(lowerCase(key)),
     archived: false,
-    updatedAt: new Date(0).toISOString(),
+    updatedAt: GENERATED_UPDATED_AT,
     deleted: false,
   }));
 }

@@ -22,13 +22,13 @@ const DAY_OFFSET_AUTOCORRELATION = 0.5;
 const MIN_RATING_COUNT = 3;
 const MAX_RATING_COUNT = 5;
 
-export interface SimulatedActivity {
+interface SimulatedActivity {
   key: HabitKey;
   startMinute: number;
   durationMin: number;
 }
 
-export interface SimulatedRating {
+interface SimulatedRating {
   minuteOfDay: number;
   level: number;
 }

@@ -79,6 +79,7 @@ export const EMPTY_REPLICA: Replica = {
   cursor: {since: 0, lastSyncedAt: null},
 };
 
+/** Categories come first: the server refuses a record whose category it lacks. */
 export const COLLECTION_NAMES = Object.keys(
   EMPTY_REPLICA.collections,
 ) as CollectionName[];

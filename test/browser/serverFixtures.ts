@@ -7,8 +7,6 @@ import {startPreviewServer} from '../../dev/preview/previewServer';
 import {startTestServer, type TestServer} from '../server/startTestServer';
 
 interface WorkerFixtures {
-  /** Further `EVENDAY_*` variables, which a spec file can set with `test.use`. */
-  serverSettings: Record<string, string>;
   server: TestServer;
   previewUrl: string;
 }
@@ -17,10 +15,9 @@ const SERVER_STARTUP_TIMEOUT_MS = 300_000;
 
 /** Each Playwright worker has its own API server and preview server. */
 export const test = baseTest.extend<object, WorkerFixtures>({
-  serverSettings: [{}, {scope: 'worker', option: true}],
   server: [
-    async ({serverSettings}, provide) => {
-      const server = await startTestServer(serverSettings);
+    async ({}, provide) => {
+      const server = await startTestServer();
       await provide(server);
       await server.stop();
     },

@@ -1,9 +1,8 @@
-import {loadLocalData} from '../../src/store/app/loadThunks';
-import {createAppStore} from '../../src/store/createAppStore';
 import type {AppStore} from '../../src/store/types';
 import type {RecordSet} from '../../src/types/records';
 import {createTestAdapters} from '../adapters/createTestAdapters';
 import {TEST_NOW} from '../factories';
+import {launchDevice} from '../store/devices';
 import {seedDevice} from '../store/seedDevice';
 
 /** Returns a loaded, offline store, with Jest's fake timers at `TEST_NOW`. */
@@ -13,7 +12,5 @@ export async function createPlanStore(
 ): Promise<AppStore> {
   jest.useFakeTimers({now: new Date(TEST_NOW)});
   await seedDevice(adapters, {records});
-  const store = createAppStore(adapters);
-  await store.dispatch(loadLocalData());
-  return store;
+  return launchDevice(adapters, () => new Date());
 }

@@ -43,13 +43,8 @@ function startProcess(
   };
 }
 
-/**
- * Starts the real server on a temporary SQLite database, with a mail catcher.
- * `settings` holds further `EVENDAY_*` environment variables.
- */
-export async function startTestServer(
-  settings: Record<string, string> = {},
-): Promise<TestServer> {
+/** Starts the real server on a temporary SQLite database, with a mail catcher. */
+export async function startTestServer(): Promise<TestServer> {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'evenday-server-'));
   const apiPort = await getPort({host: LOOPBACK_HOST});
   const smtpPort = await getPort({host: LOOPBACK_HOST});
@@ -62,7 +57,6 @@ export async function startTestServer(
     EVENDAY_REDIS_URL: '',
     EVENDAY_CODE_LIMIT_PER_CLIENT: PER_CLIENT_RATE_LIMIT,
     EVENDAY_SIGN_IN_LIMIT_PER_CLIENT: PER_CLIENT_RATE_LIMIT,
-    ...settings,
   };
 
   await prepareDatabase(environment);

@@ -6,6 +6,7 @@ import {mergeServerRecords} from '../../src/sync/merge';
 import {createRecordSet, EMPTY_REPLICA} from '../../src/sync/replica';
 import type {Adapters, SessionTokens} from '../../src/types/adapters';
 import type {RecordSet, User} from '../../src/types/records';
+import {MS_PER_SECOND} from '../../src/utils/dates';
 import {TEST_NOW} from '../factories';
 
 const CREATED_AT = '2026-01-01T00:00:00.000Z';
@@ -30,7 +31,7 @@ export interface DeviceSeed {
 
 /** Returns an unsigned JWT, which the app can decode and a real server refuses. */
 export function buildAccessToken(expiresAt: string): string {
-  const exp = Date.parse(expiresAt) / 1000;
+  const exp = Date.parse(expiresAt) / MS_PER_SECOND;
   const payload = JSON.stringify({iat: exp - 15 * 60, exp});
   return `e30.${Buffer.from(payload).toString('base64url')}.`;
 }

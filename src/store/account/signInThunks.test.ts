@@ -1,8 +1,8 @@
 import {
+  completeOnboarding,
   pullRecords,
   pushRecords,
   signInWithCode,
-  updateAccount,
   type Account,
 } from '../../../dev/backend/accounts';
 import {readMailedCode} from '../../../dev/backend/mailbox';
@@ -108,10 +108,7 @@ it('sends an onboarding step taken while the previous one was being sent', async
 
 describe('a new device of an onboarded user', () => {
   beforeEach(async () => {
-    await updateAccount(account, {
-      eligibleAt: TEST_NOW,
-      disclaimerAcceptedAt: TEST_NOW,
-    });
+    await completeOnboarding(account, new Date(TEST_NOW));
     await pushRecords(account, buildLoggedDays([TEST_DATE]));
     await signIn(account);
   });

@@ -4,12 +4,11 @@ import {
   CACHED_ETAG,
   createAdaptersWithCache,
 } from '../../../test/exercises/library';
+import {launchDevice} from '../../../test/store/devices';
 import {seedDevice} from '../../../test/store/seedDevice';
 import {fetchExerciseLibrary} from '../../api/exercises/exercisesService';
 import {AppError} from '../../utils/errors';
 import {signOut} from '../account/signOutThunks';
-import {loadLocalData} from '../app/loadThunks';
-import {createAppStore} from '../createAppStore';
 import {selectExercises, selectFlareExercise} from './selectors';
 import {EXERCISES_KEY, refreshExercises} from './thunks';
 
@@ -23,8 +22,7 @@ async function launchStore(
   adapters = createAdaptersWithCache(CACHED_EXERCISES),
 ) {
   await seedDevice(adapters);
-  const store = createAppStore(adapters);
-  await store.dispatch(loadLocalData());
+  const store = await launchDevice(adapters);
   return {
     store,
     storage: adapters.storage,
