@@ -29,6 +29,8 @@ module.exports = {
       caption: createFontSize(12, 16),
       secondary: createFontSize(14, 20),
       body: createFontSize(16, 22),
+      // No line height: iOS draws a TextInput's text too low with one.
+      input: '1rem',
       heading: createFontSize(18, 24),
       lead: createFontSize(20, 28),
       headline: createFontSize(22, 28),

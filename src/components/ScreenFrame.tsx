@@ -5,14 +5,15 @@ import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {GradientBackdrop} from './GradientBackdrop';
+import {useBottomInset} from './useBottomInset';
 
 const SCREEN_MARGIN = 12;
 
 /** Bottom padding that keeps content clear of the tab bar or the home indicator. */
 export function useBottomPadding(): number {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const insets = useSafeAreaInsets();
-  return (tabBarHeight ?? insets.bottom) + SCREEN_MARGIN;
+  const bottomInset = useBottomInset();
+  return (tabBarHeight ?? bottomInset) + SCREEN_MARGIN;
 }
 
 /** Gradient, top safe area and keyboard avoidance. Use it directly around a virtualised list. */

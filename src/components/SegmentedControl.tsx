@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
             onPress={() => onChange(option.value)}
             className="min-h-target min-w-target max-w-full grow rounded-field p-[3px]">
             <View
-              className="grow items-center justify-center rounded-tile px-1.5 py-1"
+              className="grow items-center justify-center rounded-tile px-0.5 py-1"
               style={{
                 backgroundColor: isSelected ? colors.primary : undefined,
               }}>

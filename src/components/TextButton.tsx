@@ -12,6 +12,7 @@ export interface LabelledAction {
 interface TextButtonProps extends LabelledAction {
   color?: ColorRole;
   disabled?: boolean;
+  cancelable?: boolean;
   className?: string;
 }
 
@@ -21,6 +22,7 @@ export function TextButton({
   onPress,
   color = 'primary',
   disabled = false,
+  cancelable,
   className = '',
 }: TextButtonProps): ReactElement {
   return (
@@ -28,7 +30,8 @@ export function TextButton({
       label={label}
       onPress={onPress}
       disabled={disabled}
-      className={`min-h-target min-w-target max-w-full items-center justify-center rounded-tile px-2 ${className}`}>
+      cancelable={cancelable}
+      className={`min-h-target min-w-target max-w-full items-center justify-center rounded-tile p-2 ${className}`}>
       <AppText
         variant="secondaryLabel"
         color={disabled ? 'textSecondary' : color}>

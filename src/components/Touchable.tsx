@@ -19,6 +19,8 @@ interface TouchableProps extends Pick<
   role?: Role;
   onPress: () => void;
   disabled?: boolean;
+  /** False keeps the press when an ancestor's pan responder claims the touch. */
+  cancelable?: boolean;
   className?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -7,7 +7,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import {useContext} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import {AppText} from '../components/AppText';
 import {Touchable} from '../components/Touchable';
@@ -22,6 +22,8 @@ const TAB_ICONS = {
   Exercises: PersonStanding,
   Settings,
 };
+// iOS maps the tab role to no accessibility trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const MIN_BOTTOM_MARGIN = 12;
 
 export function FloatingTabBar({
@@ -55,7 +57,7 @@ export function FloatingTabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               label={t(`tabs.${routeName}`)}
               aria-selected={isSelected}
               onPress={() => {

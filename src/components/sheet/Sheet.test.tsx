@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressSheetButton} from '../../../test/loggingSteps';
+import {pressSheetButton} from '../../../test/interactions';
 import {renderScreen} from '../../../test/render';
 import {Button} from '../Button';
 import {Sheet} from './Sheet';
@@ -15,7 +15,11 @@ function TwoSheets() {
         label="Open both"
         onPress={() => [first, second].forEach(sheet => sheet.open({}))}
       />
-      {first.params && <Sheet control={first} title="First" />}
+      {first.params && (
+        <Sheet control={first} title="First">
+          <Button label="Close second" onPress={second.close} />
+        </Sheet>
+      )}
       {second.params && <Sheet control={second} title="Second" />}
     </>
   );
@@ -33,4 +37,11 @@ test('only the first of two open sheets is presented', () => {
 test('the second sheet is presented when the first has closed', async () => {
   await pressSheetButton('Close');
   expect(screen.getByRole('heading')).toHaveTextContent('Second');
+});
+
+test('a sheet that closes while it is queued does not block later sheets', async () => {
+  await pressSheetButton('Close second');
+  await pressSheetButton('Close');
+  await pressSheetButton('Open both');
+  expect(screen.getByRole('heading')).toHaveTextContent('First');
 });

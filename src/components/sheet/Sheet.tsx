@@ -1,11 +1,10 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {
   Dimensions,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -15,7 +14,9 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAppTheme} from '../../themes/appTheme';
+import {useBottomInset} from '../useBottomInset';
 import {DiscardPrompt} from './DiscardPrompt';
+import {SheetContent} from './SheetContent';
 import {SheetHeader} from './SheetHeader';
 import type {SheetHeaderProps} from './SheetHeader';
 import {useIsFirstInSheetQueue} from './SheetQueue';
@@ -45,11 +46,20 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const {colors} = useAppTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const isFirstInQueue = useIsFirstInSheetQueue();
+  const wasPresentedRef = useRef(false);
   const durationMs = useReducedMotion()
     ? REDUCED_MOTION_DURATION_MS
     : ANIMATION_DURATION_MS;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // A sheet that closes while it is queued has no exit animation, so onModalHide never runs.
+  useEffect(() => {
+    if (!control.isOpen && !wasPresentedRef.current) {
+      control.handleHidden();
+    }
+  }, [control]);
 
   function requestDismissal(): void {
     if (hasUnsavedInput) {
@@ -65,6 +75,9 @@ export function Sheet({
       isVisible={control.isOpen && isFirstInQueue}
       aria-label={headerProps.title}
       onBackButtonPress={requestDismissal}
+      onModalWillShow={() => {
+        wasPresentedRef.current = true;
+      }}
       onModalWillHide={Keyboard.dismiss}
       onModalHide={control.handleHidden}
       animationInTiming={durationMs}
@@ -93,15 +106,10 @@ export function Sheet({
             className="w-full max-w-[600px] shrink self-center rounded-t-sheet"
             style={{
               backgroundColor: colors.surface,
-              paddingBottom: insets.bottom + VERTICAL_MARGIN,
+              paddingBottom: bottomInset + VERTICAL_MARGIN,
             }}>
             <SheetHeader {...headerProps} onDismiss={requestDismissal} />
-            <ScrollView
-              className="grow-0"
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}>
-              <View className="gap-2.5 px-[18px] pt-1">{children}</View>
-            </ScrollView>
+            <SheetContent>{children}</SheetContent>
             <View className="gap-2.5 px-[18px] pt-3">
               {isConfirmingDiscard ? (
                 <DiscardPrompt

@@ -49,6 +49,8 @@ function ToastCard({
               key={label}
               label={label}
               color="inversePrimary"
+              // The toast's swipe responder claims any touch that moves 2 points.
+              cancelable={false}
               onPress={() => {
                 Toast.hide();
                 onPress();
