@@ -30,7 +30,7 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className="min-w-28 flex-1 px-3">
+      <View className="min-w-[108px] flex-1 pl-3 pr-1">
         <AppText
           variant={onBack ? 'headline' : 'title'}
           role="heading"
