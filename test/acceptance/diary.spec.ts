@@ -2,8 +2,8 @@ import {pullRecords} from '../../dev/backend/accounts';
 import {expect, test} from '../browser/fixtures';
 import {expectHeading, tapButton} from '../browser/interactions';
 import {buildTriggerDiary} from '../diary/buildTriggerDiary';
-import {openDiary} from '../diary/diaryPage';
-import {logActivity, logPain} from '../plans/todayPage';
+import {openDiary} from '../browser/diaryActions';
+import {logActivity, logPain} from '../browser/loggingActions';
 
 test('Acceptance check 3: guidance unlock', async ({page, launchSignedIn}) => {
   await launchSignedIn({demoDiary: 'day6'});

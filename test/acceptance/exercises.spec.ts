@@ -3,21 +3,17 @@ import {writeFile} from 'node:fs/promises';
 
 import {pullRecords} from '../../dev/backend/accounts';
 import bundledRecords from '../../server/evenday/exercises/content/exercises.json';
-import {goOffline, goOnline} from '../browser/device';
+import {goOffline, goOnline, readStorageKeys} from '../browser/device';
 import {expect, test} from '../browser/fixtures';
 import {tapButton} from '../browser/interactions';
 import {
   getExerciseRow,
   openExercise,
   openLibrary,
-} from '../exercises/pageActions';
+} from '../browser/exerciseActions';
 
 async function waitForCachedLibrary(page: Page) {
-  await expect
-    .poll(() =>
-      page.evaluate(() => window.previewAdapters.storage.getAllKeys()),
-    )
-    .toContain('exercises');
+  await expect.poll(() => readStorageKeys(page)).toContain('exercises');
 }
 
 test('Acceptance check 9: exercise logging', async ({page, launchSignedIn}) => {

@@ -8,6 +8,11 @@ import {goOffline} from '../browser/device';
 import {expect, test} from '../browser/fixtures';
 import {tapButton} from '../browser/interactions';
 import {
+  enterCode,
+  getEmailField,
+  submitEmail,
+} from '../browser/onboardingActions';
+import {
   addReminder,
   confirmDeletion,
   logRefusedEntry,
@@ -42,10 +47,6 @@ async function allowSeededReminder(page: Page) {
   await openSettings(page, 'Allow notifications');
   await tapButton(page, 'Allow');
   await expectScheduledTimes(page, ['09:00']);
-}
-
-function getEmailField(page: Page) {
-  return page.getByRole('textbox', {name: 'E-mail address'});
 }
 
 test('Acceptance check 11: reminder delivery', async ({
@@ -114,10 +115,9 @@ test('Acceptance check 12: account deletion', async ({
   await tapButton(page, 'Delete account');
   await confirmDeletion(page);
 
-  await getEmailField(page).fill(email);
   await expect.poll(() => readDeviceState(page)).toEqual(WIPED_DEVICE);
-  await tapButton(page, 'E-mail me a code');
-  await page.getByRole('textbox', {name: /code/i}).fill(await readCode());
+  await submitEmail(page, email);
+  await enterCode(page, await readCode());
   await expect(page.getByRole('alert')).toContainText(
     'This account has been deleted',
   );

@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
 
 import {pullRecords} from '../../dev/backend/accounts';
-import {goOffline, goOnline} from '../browser/device';
+import {goOffline, goOnline, readStorageKeys} from '../browser/device';
 import {expect, test} from '../browser/fixtures';
 import {tapButton} from '../browser/interactions';
+import {logActivity} from '../browser/loggingActions';
 
 const SYNC_ERROR_TEXT = /We can’t sync just now/;
 
@@ -12,9 +13,7 @@ function getWalkRow(page: Page) {
 }
 
 async function logWalk(page: Page) {
-  await tapButton(page, 'Log activity');
-  await page.getByRole('radio', {name: 'Walking'}).tap();
-  await tapButton(page, 'Save');
+  await logActivity(page, 'Walking');
   await expect(getWalkRow(page)).toBeVisible();
 }
 
@@ -27,7 +26,7 @@ test('Acceptance check 8: offline logging', async ({
   const account = await launchSignedIn();
   const fetchEntries = async () => (await pullRecords(account)).activityEntries;
 
-  await test.step('the entry survives a restart in airplane mode', async () => {
+  await test.step('the entry persists across a restart in airplane mode', async () => {
     await logWalk(page);
     await page.reload();
     await expect(getWalkRow(page)).toBeVisible();
@@ -85,9 +84,5 @@ test('deleting the account elsewhere wipes a device with an open sheet', async (
   await account.http.delete('/account');
 
   await expect(categoryOption).toBeHidden();
-  await expect
-    .poll(() =>
-      page.evaluate(() => window.previewAdapters.storage.getAllKeys()),
-    )
-    .toEqual([]);
+  await expect.poll(() => readStorageKeys(page)).toEqual([]);
 });

@@ -7,7 +7,7 @@ import {expect, test} from '../browser/fixtures';
 import {expectHeading, tapButton} from '../browser/interactions';
 import {TEST_DATE} from '../factories';
 import {buildPlannedDay} from '../plans/planRecords';
-import {logActivity, logPain} from '../plans/todayPage';
+import {logActivity, logPain} from '../browser/loggingActions';
 
 const WALKING_CHECKBOX = {name: 'Done: Walking at 8:00'};
 const PIXELS_PER_PAIN_LEVEL = getY(0) - getY(1);

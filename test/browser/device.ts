@@ -49,6 +49,10 @@ export async function seedBrowserStorage(
   );
 }
 
+export function readStorageKeys(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.previewAdapters.storage.getAllKeys());
+}
+
 /** Like airplane mode: the API is unreachable, but the app can still be launched. */
 export async function goOffline(page: Page): Promise<void> {
   await page.context().route(

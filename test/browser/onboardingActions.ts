@@ -1,10 +1,14 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 import type {AnswersByQuestion} from '../eligibilityAnswers';
 import {tapButton} from './interactions';
 
+export function getEmailField(page: Page): Locator {
+  return page.getByRole('textbox', {name: 'E-mail address'});
+}
+
 export async function submitEmail(page: Page, email: string): Promise<void> {
-  await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
+  await getEmailField(page).fill(email);
   await tapButton(page, 'E-mail me a code');
 }
 
@@ -18,7 +22,7 @@ export async function submitPassword(
   email: string,
   password: string,
 ): Promise<void> {
-  await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
+  await getEmailField(page).fill(email);
   await tapButton(page, 'Use a password');
   await page.getByLabel('Password', {exact: true}).fill(password);
   await tapButton(page, 'Sign in');

@@ -1,14 +1,15 @@
 import {expect, type Page} from '@playwright/test';
 import dayjs from 'dayjs';
 
-import {tapButton} from './interactions';
+import {openTab, tapButton} from './interactions';
+import {logPain} from './loggingActions';
 
 /** Opens the Settings tab, then the row named `rowName` if there is one. */
 export async function openSettings(
   page: Page,
   rowName?: string | RegExp,
 ): Promise<void> {
-  await page.getByRole('tab', {name: 'Settings'}).tap();
+  await openTab(page, 'Settings');
   if (rowName) {
     await tapButton(page, rowName);
   }
@@ -32,8 +33,6 @@ export async function confirmDeletion(page: Page): Promise<void> {
 /** Logs pain on a device whose clock is a day ahead of the server's, which refuses the entry. */
 export async function logRefusedEntry(page: Page): Promise<void> {
   await page.clock.setSystemTime(dayjs().add(1, 'day').toDate());
-  await tapButton(page, 'Log pain');
-  await page.getByRole('textbox', {name: 'Pain level'}).fill('6');
-  await tapButton(page, 'Save');
+  await logPain(page, 6);
   await expect(page.getByText('1 change could not be synced')).toBeVisible();
 }

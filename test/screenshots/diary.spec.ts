@@ -2,7 +2,7 @@ import {expect, test} from '../browser/captureFixtures';
 import {goOffline} from '../browser/device';
 import {tapButton} from '../browser/interactions';
 import {buildTriggerDiary} from '../diary/buildTriggerDiary';
-import {openDiary} from '../diary/diaryPage';
+import {openDiary} from '../browser/diaryActions';
 import {buildPainAt} from '../diary/entries';
 import {buildGoal} from '../factories';
 

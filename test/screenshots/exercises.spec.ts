@@ -5,7 +5,7 @@ import {
   getExerciseRow,
   openExercise,
   openLibrary,
-} from '../exercises/pageActions';
+} from '../browser/exerciseActions';
 
 test('library', async ({page, launchSignedIn, captureState}) => {
   await launchSignedIn();

@@ -18,7 +18,7 @@ import {
   walking,
   walkingBlock,
 } from '../plans/planRecords';
-import {logPain} from '../plans/todayPage';
+import {logPain} from '../browser/loggingActions';
 
 test.use({now: `${TEST_DATE}T09:41:00Z`});
 

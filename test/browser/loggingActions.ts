@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
-import {tapButton} from '../browser/interactions';
+import {tapButton} from './interactions';
 
 export async function logActivity(page: Page, name: string): Promise<void> {
   await tapButton(page, 'Log activity');

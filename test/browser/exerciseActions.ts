@@ -1,13 +1,13 @@
 import type {Page} from '@playwright/test';
 
-import {expectHeading} from '../browser/interactions';
+import {expectHeading, openTab} from './interactions';
 
 export function getExerciseRow(page: Page, title: string) {
   return page.getByRole('button', {name: new RegExp(`^${title}, \\d+ min`)});
 }
 
 export async function openLibrary(page: Page, kind = 'Rehab') {
-  await page.getByRole('tab', {name: 'Exercises'}).tap();
+  await openTab(page, 'Exercises');
   await page.getByRole('radio', {name: kind}).tap();
 }
 

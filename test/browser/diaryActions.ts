@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 
+import {openTab} from './interactions';
+
 export async function openDiary(page: Page): Promise<void> {
-  await page.getByRole('tab', {name: 'Diary'}).tap();
+  await openTab(page, 'Diary');
 }
