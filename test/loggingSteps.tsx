@@ -5,8 +5,6 @@ import {selectFullDiary} from '../src/store/entries/selectors';
 import type {AppStore} from '../src/store/types';
 import {TEST_DATE} from './factories';
 
-export {pressSheetButton} from './interactions';
-
 /** The log buttons and the entries of `TEST_DATE`. */
 export function LoggingScreen() {
   return (

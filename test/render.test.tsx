@@ -20,7 +20,7 @@ function FirstGoalButton() {
 test('renderApp opens Today', async () => {
   await renderApp();
 
-  expect(screen.getByRole('tab', {name: 'Today'})).toBeSelected();
+  expect(screen.getByRole('button', {name: 'Today'})).toBeSelected();
 });
 
 test('renderScreen loads the records before the first render', async () => {

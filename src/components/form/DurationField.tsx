@@ -1,17 +1,18 @@
 import clamp from 'lodash/clamp';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 
 import {
   MAX_DURATION_MINUTES,
   MIN_DURATION_MINUTES,
 } from '../../constants/limits';
 import {useAppTheme} from '../../themes/appTheme';
-import {AppText, SCALE_CAP_PROPS} from '../AppText';
+import {AppText} from '../AppText';
 import {FieldError} from '../FieldError';
 import {Stepper} from '../Stepper';
 import {parseDuration} from './durationRules';
+import {NumberInput} from './NumberInput';
 
 const STEP_MINUTES = 5;
 
@@ -58,14 +59,11 @@ export function DurationField({
           onPress: () => setStepCount(Math.floor(stepCount) + 1),
         }}>
         <View className="flex-row items-center gap-1">
-          <TextInput
-            accessibilityLabel={t('duration.minutes')}
+          <NumberInput
+            label={t('duration.minutes')}
             value={value}
             onChangeText={onChange}
-            inputMode="numeric"
-            selectTextOnFocus
-            {...SCALE_CAP_PROPS}
-            className="h-target w-target p-0 text-right font-rubik-medium text-heading outline-none"
+            className="h-target w-target text-right font-rubik-medium text-heading"
             style={{color: errorMessage ? colors.trigger : colors.text}}
           />
           <AppText variant="heading" isScaleCapped aria-hidden className="pr-2">

@@ -28,7 +28,7 @@ describe('a new entry', () => {
   test.each([0, 4, 10])('saves slider level %d', async level => {
     const {store} = await openPainSheet();
     await fireEvent(
-      screen.getByLabelText('Pain scale'),
+      screen.getByLabelText('Pain scale', {includeHiddenElements: true}),
       'slidingComplete',
       level,
     );

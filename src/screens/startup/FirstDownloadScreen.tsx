@@ -37,7 +37,7 @@ export function FirstDownloadScreen(): ReactElement {
             message={t(`download.${failure}Message`)}>
             <Button
               label={t('common:actions.retry')}
-              isBusy={isSyncing}
+              isBusy={isOnline && isSyncing}
               onPress={syncNow}
             />
             <TextButton label={t('signOut')} onPress={signOut.submit} />

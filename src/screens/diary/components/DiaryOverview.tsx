@@ -42,7 +42,6 @@ export const DiaryOverview = memo(
               label={t('summary.open')}
               icon={FileText}
               variant="surface"
-              className="-ml-3"
               onPress={() => navigation.navigate('Summary', {dayCount})}
             />
           }

@@ -12,12 +12,12 @@ export function FigureTiles({
 }): ReactElement {
   const {colors} = useAppTheme();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {figures.map(({label, value, comparison}) => (
         <View
           key={label}
           accessible
-          className="min-w-[30%] max-w-full grow rounded-field p-2.5"
+          className="min-w-[30%] max-w-full grow rounded-field px-2 py-2.5"
           style={{backgroundColor: colors.surfaceVariant}}>
           <AppText variant="headline">{value ?? '–'}</AppText>
           <AppText variant="secondary">{label}</AppText>

@@ -64,6 +64,7 @@ export function GoalFields({
         hint={t('form.minutesHint')}
         icon={Clock}
         inputMode="numeric"
+        enterKeyHint="done"
         selectTextOnFocus
       />
     </>

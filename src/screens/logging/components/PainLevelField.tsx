@@ -2,10 +2,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 
-import {AppText, SCALE_CAP_PROPS} from '../../../components/AppText';
+import {AppText} from '../../../components/AppText';
 import {FieldError} from '../../../components/FieldError';
+import {NumberInput} from '../../../components/form/NumberInput';
 import {IconButton} from '../../../components/IconButton';
 import {MAX_PAIN_LEVEL, MIN_PAIN_LEVEL} from '../../../constants/limits';
 import {useAppTheme} from '../../../themes/appTheme';
@@ -47,16 +48,12 @@ export function PainLevelField({
           disabled={level === MIN_PAIN_LEVEL}
           onPress={() => setLevel(level === null ? MIN_PAIN_LEVEL : level - 1)}
         />
-        <TextInput
-          accessibilityLabel={t('pain.level')}
+        <NumberInput
+          label={t('pain.level')}
           value={value}
           onChangeText={onChange}
           placeholder="?"
-          placeholderTextColor={colors.textSecondary}
-          inputMode="numeric"
-          selectTextOnFocus
-          {...SCALE_CAP_PROPS}
-          className="h-[104px] w-[104px] rounded-full p-0 text-center font-rubik-semibold text-display outline-none"
+          className="h-[104px] w-[104px] rounded-full text-center font-rubik-semibold text-display"
           style={{
             color: colors[foreground],
             backgroundColor: colors[background],

@@ -29,7 +29,8 @@ export function PainSlider({level, onChange}: PainSliderProps): ReactElement {
 
   return (
     <View>
-      <View>
+      {/* VoiceOver cannot adjust this slider under Fabric; its users have the buttons and the input. */}
+      <View accessibilityElementsHidden>
         <View aria-hidden className="absolute inset-0 justify-center px-1">
           <Svg width="100%" height={TRACK_HEIGHT}>
             <Defs>

@@ -1,6 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
@@ -32,6 +33,8 @@ export function ResendCard({email, onResent}: ResendCardProps): ReactElement {
     await requestCode(email);
     restartCountdown();
     onResent();
+    // Android draws the toast behind the keyboard.
+    Keyboard.dismiss();
     showToast({message: t('code.resent')});
   });
   const isCooldownActive = remainingSeconds > 0;

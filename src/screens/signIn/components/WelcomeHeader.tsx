@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {LogoMark} from '../../../components/LogoMark';
 import {ScreenHeader} from '../../../components/ScreenHeader';
-import {useIsKeyboardVisible} from '../useIsKeyboardVisible';
+import {useIsKeyboardVisible} from '../../../components/useIsKeyboardVisible';
 
 /** Collapses while the keyboard is open, so that the form and its buttons stay above it. */
 export function WelcomeHeader(): ReactElement {
