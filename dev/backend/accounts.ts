@@ -37,25 +37,15 @@ export async function signInWithCode(
   return {user, tokens, http};
 }
 
-export async function updateAccount(
-  account: Account,
-  changes: Schemas['AccountUpdate'],
-): Promise<Account> {
-  const {data: user} = await account.http.patch<Schemas['User']>(
-    '/account',
-    changes,
-  );
-  return {...account, user};
-}
-
-export function completeOnboarding(
+export async function completeOnboarding(
   account: Account,
   now: Date,
 ): Promise<Account> {
-  return updateAccount(account, {
+  const {data: user} = await account.http.patch<Schemas['User']>('/account', {
     eligibleAt: now.toISOString(),
     disclaimerAcceptedAt: now.toISOString(),
   });
+  return {...account, user};
 }
 
 export async function pushRecords(
