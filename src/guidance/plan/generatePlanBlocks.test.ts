@@ -39,6 +39,21 @@ test.each([
   expect(describePlan({activityEntries})).toEqual(expected);
 });
 
+test.each([
+  ['11:25', ['08:00 Desk work 40', '08:50 Desk work 40']],
+  ['11:30', ['08:00 Desk work 40', '11:30 Desk work 40']],
+  ['18:00', ['08:00 Desk work 40', '18:00 Desk work 40']],
+])(
+  'a split category with a second daily entry at %s becomes %j',
+  (secondStart, expected) => {
+    const activityEntries = repeatDaily(
+      [deskWork, '08:00', 25],
+      [deskWork, secondStart, 55],
+    );
+    expect(describePlan({activityEntries})).toEqual(expected);
+  },
+);
+
 describe('recovery', () => {
   test('follows each demanding block', () => {
     const activityEntries = repeatDaily([gardening, '10:00', 80]);

@@ -9,6 +9,7 @@ import {allocateMinutes, type Allocation} from './allocation';
 import {type GeneratedBlock, GRID_MINUTES, MIN_BLOCK_MINUTES} from './block';
 import {chooseRecoveryCategoryId, listEntriesAfterDemanding} from './recovery';
 import {scheduleSlots} from './schedule';
+import {assignSessions} from './sessions';
 import {buildSlots, countDemandingBlocks} from './slots';
 import {getUsualStartMinute} from './usualStart';
 
@@ -54,7 +55,7 @@ export function generatePlanBlocks(
 
   return scheduleSlots(
     allocations.map(({category}, index) => ({
-      slots: slotsByAllocation[index],
+      slots: assignSessions(slotsByAllocation[index], recentDays, category),
       usualStartMinute: getUsualStartMinute(
         recentDays,
         category.id,

@@ -47,6 +47,17 @@ function wrapAtMidnight({usualStartMinute, slots}: SlotSeries): SlotSeries[] {
   ];
 }
 
+/** A slot of a later session waits for that session's start. */
+function continueSeries(
+  usualStartMinute: number,
+  slots: Slot[],
+): PendingSeries {
+  const {sessionStartMinute = usualStartMinute} = slots[0];
+  return sessionStartMinute > usualStartMinute
+    ? {slots, usualStartMinute: sessionStartMinute, hasStarted: false}
+    : {slots, usualStartMinute, hasStarted: true};
+}
+
 /**
  * Schedules one slot after another. Given its own start times as the usual
  * ones it returns them unchanged, so a followed plan does not drift.
@@ -70,7 +81,7 @@ function scheduleForward(allSeries: readonly SlotSeries[]): ScheduledSlot[] {
     freeMinute = startMinute + slot.lengthMin;
     queue =
       slots.length > 0
-        ? [{...next, slots, hasStarted: true}, ...others]
+        ? [continueSeries(next.usualStartMinute, slots), ...others]
         : others;
   }
   return scheduled;

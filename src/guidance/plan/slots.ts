@@ -22,6 +22,8 @@ export interface Slot {
   blocks: UnscheduledBlock[];
   /** A multiple of the grid that includes any trailing break. */
   lengthMin: number;
+  /** Set when the slot belongs to a later session than its category's first. */
+  sessionStartMinute?: number;
 }
 
 function splitEvenly(minutes: number, blockCount: number): number[] {
