@@ -8,12 +8,15 @@ import {GradientBackdrop} from './GradientBackdrop';
 import {useBottomInset} from './useBottomInset';
 
 const SCREEN_MARGIN = 12;
+const TOAST_CLEARANCE = 72;
 
-/** Bottom padding that keeps content clear of the tab bar or the home indicator. */
+/** Bottom padding that lets content scroll clear of the home indicator, or of the tab bar and a toast. */
 export function useBottomPadding(): number {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const bottomInset = useBottomInset();
-  return (tabBarHeight ?? bottomInset) + SCREEN_MARGIN;
+  return tabBarHeight === undefined
+    ? bottomInset + SCREEN_MARGIN
+    : tabBarHeight + TOAST_CLEARANCE;
 }
 
 /** Gradient, top safe area and keyboard avoidance. Use it directly around a virtualised list. */

@@ -59,7 +59,7 @@ export function TextField({
           placeholder={isLabelInline ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          className={`max-h-32 min-w-0 flex-1 px-0 py-3.5 font-rubik-regular text-input outline-none ${className}`}
+          className={`max-h-32 min-h-target min-w-0 flex-1 px-0 py-3.5 font-rubik-regular text-input outline-none ${className}`}
           style={{color: colors.text}}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -52,6 +52,7 @@ export function Sheet({
   const durationMs = useReducedMotion()
     ? REDUCED_MOTION_DURATION_MS
     : ANIMATION_DURATION_MS;
+  const [hasEntered, setHasEntered] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // A sheet that closes while it is queued has no exit animation, so onModalHide never runs.
@@ -78,6 +79,7 @@ export function Sheet({
       onModalWillShow={() => {
         wasPresentedRef.current = true;
       }}
+      onModalShow={() => setHasEntered(true)}
       onModalWillHide={Keyboard.dismiss}
       onModalHide={control.handleHidden}
       animationInTiming={durationMs}
@@ -96,6 +98,8 @@ export function Sheet({
           <Pressable
             accessible={false}
             tabIndex={-1}
+            // The second tap of a double tap on the opening button lands here.
+            disabled={!hasEntered}
             onPress={requestDismissal}
             className="grow"
             style={{height: insets.top + VERTICAL_MARGIN}}

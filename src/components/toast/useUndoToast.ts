@@ -1,6 +1,7 @@
+import {useTranslation} from 'react-i18next';
+
 import type {LabelledAction} from '../TextButton';
 import {showToast} from './showToast';
-import {useUndoAction} from './useUndoAction';
 
 export type ShowUndoToast = (
   message: string,
@@ -11,7 +12,18 @@ export type ShowUndoToast = (
 export function useUndoToast(
   otherActions: LabelledAction[] = [],
 ): ShowUndoToast {
-  const createUndoAction = useUndoAction();
+  const {t} = useTranslation();
+
+  function showUndoError(): void {
+    showToast({message: t('errors.saveFailed'), isError: true});
+  }
+
   return (message, undo) =>
-    showToast({message, actions: [createUndoAction(undo), ...otherActions]});
+    showToast({
+      message,
+      actions: [
+        {label: t('actions.undo'), onPress: () => undo().catch(showUndoError)},
+        ...otherActions,
+      ],
+    });
 }
