@@ -88,7 +88,9 @@ async function saveVersion(
   const queuedRecord = getQueuedRecord();
   const replacedRecord =
     queuedRecord ?? selectRecord(device.getState(), collection, draft.id);
-  await device.dispatch(updateRecords(() => ({[collection]: [draft]}), origin));
+  await device.dispatch(
+    updateRecords(() => ({[collection]: [draft]}), {[collection]: origin}),
+  );
   if (origin === 'generated' && getQueuedRecord() === queuedRecord) {
     return [];
   }

@@ -39,7 +39,9 @@ export function createStarterCategories(
       createStarterDraft(userId, key, getName(key)),
     );
     try {
-      await dispatch(updateRecords(() => ({categories}), 'generated'));
+      await dispatch(
+        updateRecords(() => ({categories}), {categories: 'generated'}),
+      );
     } catch {
       dispatch(loadStatusChanged('failed'));
     }
@@ -55,7 +57,9 @@ export function ensureStarterCategory(
     const draft = createStarterDraft(selectUserId(getState()), key, name);
     const category = selectCategoriesById(getState())[draft.id];
     if (!category) {
-      await dispatch(updateRecords(() => ({categories: [draft]}), 'generated'));
+      await dispatch(
+        updateRecords(() => ({categories: [draft]}), {categories: 'generated'}),
+      );
     } else if (category.deleted || category.archived) {
       await dispatch(
         saveRecord('categories', {

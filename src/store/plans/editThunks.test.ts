@@ -95,6 +95,15 @@ describe('completeBlock', () => {
     ]);
   });
 
+  test('advances updatedAt of the plan by only 1 ms, so an edit on another device wins', async () => {
+    const getUpdatedAtMs = () => Date.parse(getPlan()?.updatedAt ?? '');
+    const previousMs = getUpdatedAtMs();
+
+    await store.dispatch(completeWalking);
+
+    expect(getUpdatedAtMs() - previousMs).toBe(1);
+  });
+
   test('applies an edit before it creates the entry', async () => {
     await store.dispatch(
       completeBlock(TEST_DATE, {

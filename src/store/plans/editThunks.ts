@@ -3,6 +3,7 @@ import {
   getCompletionStart,
   setBlockStatus,
 } from '../../guidance';
+import type {ChangeOrigin} from '../../sync/queue';
 import type {ActivityEntry, PlanBlock, RecordDraft} from '../../types/records';
 import {getDeviceUtcOffsetMin, getLocalMinuteOfDay} from '../../utils/dates';
 import {getBlockEntryId} from '../../utils/recordIds';
@@ -35,35 +36,42 @@ interface PlanChanges {
 function savePlanChanges(
   date: string,
   getChanges: (blocks: PlanBlock[], state: RootState) => PlanChanges | null,
+  planOrigin: ChangeOrigin = 'user',
 ): AppThunk<Promise<PlanUndo>> {
   return async dispatch => {
     let undo: PlanUndo = null;
     await dispatch(
-      updateRecords(state => {
-        const plan = selectPlan(state, date);
-        if (!plan) {
-          throw new Error(`No plan exists for date ${date}`);
-        }
-        const blocks = selectPlanBlocks(state, date);
-        const changes = getChanges(blocks, state);
-        if (!changes) {
-          return {};
-        }
-        const entries = changes.entries.map(
-          entry =>
-            selectRecord(state, 'activityEntries', entry.id) ?? {
-              ...entry,
-              deleted: true,
-            },
-        );
-        undo = () => dispatch(savePlanChanges(date, () => ({blocks, entries})));
+      updateRecords(
+        state => {
+          const plan = selectPlan(state, date);
+          if (!plan) {
+            throw new Error(`No plan exists for date ${date}`);
+          }
+          const blocks = selectPlanBlocks(state, date);
+          const changes = getChanges(blocks, state);
+          if (!changes) {
+            return {};
+          }
+          const entries = changes.entries.map(
+            entry =>
+              selectRecord(state, 'activityEntries', entry.id) ?? {
+                ...entry,
+                deleted: true,
+              },
+          );
+          undo = () =>
+            dispatch(
+              savePlanChanges(date, () => ({blocks, entries}), planOrigin),
+            );
 
-        const status = date < selectToday(state) ? 'closed' : 'active';
-        return {
-          plans: [{...plan, status, blocks: changes.blocks}],
-          activityEntries: changes.entries,
-        };
-      }),
+          const status = date < selectToday(state) ? 'closed' : 'active';
+          return {
+            plans: [{...plan, status, blocks: changes.blocks}],
+            activityEntries: changes.entries,
+          };
+        },
+        {plans: planOrigin},
+      ),
     );
     return undo;
   };
@@ -112,36 +120,41 @@ export function completeBlock(
 ): AppThunk<Promise<PlanUndo>> {
   return (dispatch, _getState, {getNow}) =>
     dispatch(
-      savePlanChanges(date, (savedBlocks, state) => {
-        if (selectBlockEntry(state, blockId)) {
-          return null;
-        }
-        const blocks = edit ? applyEdit(savedBlocks, edit) : savedBlocks;
-        const block = blocks.find(({id}) => id === blockId);
-        if (!block) {
-          throw new Error(`blockId ${blockId} is not in the plan of ${date}`);
-        }
-        const start = getCompletionStart(block, date, getNow());
-        const manualEntry = findManualEntry(state, date, block);
-        const entry: RecordDraft<ActivityEntry> = {
-          categoryId: block.categoryId,
-          start: start.toISOString(),
-          utcOffsetMin: getDeviceUtcOffsetMin(start),
-          durationMin: block.durationMin,
-          effort,
-          note: null,
-          exerciseId: null,
-          ...manualEntry,
-          id: getBlockEntryId(selectUserId(state), blockId),
-          source: 'plan',
-        };
-        return {
-          blocks: setBlockStatus(blocks, blockId, 'done'),
-          entries: manualEntry
-            ? [entry, {...manualEntry, deleted: true}]
-            : [entry],
-        };
-      }),
+      savePlanChanges(
+        date,
+        (savedBlocks, state) => {
+          if (selectBlockEntry(state, blockId)) {
+            return null;
+          }
+          const blocks = edit ? applyEdit(savedBlocks, edit) : savedBlocks;
+          const block = blocks.find(({id}) => id === blockId);
+          if (!block) {
+            throw new Error(`blockId ${blockId} is not in the plan of ${date}`);
+          }
+          const start = getCompletionStart(block, date, getNow());
+          const manualEntry = findManualEntry(state, date, block);
+          const entry: RecordDraft<ActivityEntry> = {
+            categoryId: block.categoryId,
+            start: start.toISOString(),
+            utcOffsetMin: getDeviceUtcOffsetMin(start),
+            durationMin: block.durationMin,
+            effort,
+            note: null,
+            exerciseId: null,
+            ...manualEntry,
+            id: getBlockEntryId(selectUserId(state), blockId),
+            source: 'plan',
+          };
+          return {
+            blocks: setBlockStatus(blocks, blockId, 'done'),
+            entries: manualEntry
+              ? [entry, {...manualEntry, deleted: true}]
+              : [entry],
+          };
+        },
+        // The entry records the completion, so another device's plan edit may win.
+        edit ? 'user' : 'automatic',
+      ),
     );
 }
 

@@ -40,15 +40,16 @@ export function reconcilePlans(): AppThunk<Promise<void>> {
     if (selectNeedsPlan(getState())) {
       dispatch(recomputeGuidance());
       await dispatch(
-        updateRecords(
-          state => ({plans: [createDraftPlan(state)]}),
-          'generated',
-        ),
+        updateRecords(state => ({plans: [createDraftPlan(state)]}), {
+          plans: 'generated',
+        }),
       );
     }
     if (selectExpiredPlans(getState()).length > 0) {
       await dispatch(
-        updateRecords(state => ({plans: listClosedPlans(state)}), 'automatic'),
+        updateRecords(state => ({plans: listClosedPlans(state)}), {
+          plans: 'automatic',
+        }),
       );
     }
   };

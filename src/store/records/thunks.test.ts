@@ -146,7 +146,9 @@ describe('updatedAt', () => {
       const plan = buildPlan({updatedAt});
       const device = await createDevice({records: {plans: [plan]}});
 
-      await device.dispatch(updateRecords(() => ({plans: [plan]}), origin));
+      await device.dispatch(
+        updateRecords(() => ({plans: [plan]}), {plans: origin}),
+      );
 
       expect(selectPlan(device.getState(), TEST_DATE)?.updatedAt).toBe(
         expected,
@@ -158,7 +160,7 @@ describe('updatedAt', () => {
     const device = await createDevice();
 
     await device.dispatch(
-      updateRecords(() => ({plans: [buildPlan()]}), 'generated'),
+      updateRecords(() => ({plans: [buildPlan()]}), {plans: 'generated'}),
     );
 
     expect(selectPlan(device.getState(), TEST_DATE)?.updatedAt).toBe(
@@ -172,7 +174,9 @@ it('does not replace an existing record with a generated one', async () => {
   const device = await createDevice({records: {plans: [plan]}});
 
   await device.dispatch(
-    updateRecords(() => ({plans: [{...plan, status: 'draft'}]}), 'generated'),
+    updateRecords(() => ({plans: [{...plan, status: 'draft'}]}), {
+      plans: 'generated',
+    }),
   );
 
   expect(selectPlan(device.getState(), TEST_DATE)).toEqual(plan);

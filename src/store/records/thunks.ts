@@ -39,7 +39,7 @@ function completeDrafts(drafts: RecordDrafts): RecordSet {
  */
 export function updateRecords(
   getDrafts: (state: RootState) => RecordDrafts,
-  origin: ChangeOrigin = 'user',
+  origins: Partial<Record<CollectionName, ChangeOrigin>> = {},
 ): AppThunk<Promise<void>> {
   return (dispatch, getState, {getNow}) =>
     dispatch(
@@ -56,7 +56,12 @@ export function updateRecords(
 
         const previous = getState().replica.collections;
         const collections = createCollections(name =>
-          enqueueRecords(previous[name], records[name], origin, getNow()),
+          enqueueRecords(
+            previous[name],
+            records[name],
+            origins[name] ?? 'user',
+            getNow(),
+          ),
         );
         await dispatch(persistReplica({collections}));
         dispatch(localChangeSaved());

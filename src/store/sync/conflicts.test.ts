@@ -88,9 +88,13 @@ it('keeps an edited plan when another device later generates and closes it', asy
   const plan = buildPlan();
   await first.dispatch(saveRecord('plans', {...plan, status: 'active'}));
   second = await launchDevice(second.adapters, () => new Date('2026-01-13'));
-  await second.dispatch(updateRecords(() => ({plans: [plan]}), 'generated'));
   await second.dispatch(
-    updateRecords(() => ({plans: [{...plan, status: 'closed'}]}), 'automatic'),
+    updateRecords(() => ({plans: [plan]}), {plans: 'generated'}),
+  );
+  await second.dispatch(
+    updateRecords(() => ({plans: [{...plan, status: 'closed'}]}), {
+      plans: 'automatic',
+    }),
   );
 
   await syncDevices(first, second);
