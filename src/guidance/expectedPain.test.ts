@@ -140,8 +140,8 @@ test.each([
 
 test.each([
   ['emptyPlan', []],
-  ['neutral', [walkingBlock]],
-  ['insufficientData', [walkingBlock, gardeningBlock]],
+  ['smallChange', [walkingBlock, gardeningBlock]],
+  ['insufficientData', [gardeningBlock]],
 ])('getFlatCurveReason returns %s', (expected, blocks) => {
   expect(getFlatCurveReason(blocks, [buildEffect(walking, 'neutral', 0)])).toBe(
     expected,

@@ -166,12 +166,14 @@ export function isPainAboveCurve(
 export function getFlatCurveReason(
   blocks: readonly CurveBlock[],
   effects: readonly Effect[],
-): 'emptyPlan' | 'insufficientData' | 'neutral' {
+): 'emptyPlan' | 'insufficientData' | 'smallChange' {
   const knownEffects = omitSkipped(blocks).map(block =>
     findKnownEffect(effects, block.categoryId),
   );
   if (knownEffects.length === 0) {
     return 'emptyPlan';
   }
-  return knownEffects.includes(null) ? 'insufficientData' : 'neutral';
+  return knownEffects.every(effect => effect === null)
+    ? 'insufficientData'
+    : 'smallChange';
 }

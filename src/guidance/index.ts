@@ -36,7 +36,11 @@ export {
 export {getGoalMinutes} from './goals';
 export {detectPainRise} from './painRise';
 export {type GeneratedBlock, getEndMinute} from './plan/block';
-export {findOverlappingBlock, getCompletionStart} from './plan/completion';
+export {
+  findOverlappingBlock,
+  getCompletionStart,
+  isLeavingBlock,
+} from './plan/completion';
 export {
   addBlock,
   applyFlareDay,

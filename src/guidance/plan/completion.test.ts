@@ -36,6 +36,21 @@ describe('findOverlappingBlock', () => {
     },
   );
 
+  test.each([
+    ['16:29', true],
+    ['16:30', false],
+  ])(
+    'with a 2-hour tolerance, an entry at %s matches: %s',
+    (time, expected) => {
+      const found = findOverlappingBlock(
+        [block],
+        {...entry, startMinute: parseTime(time)},
+        120,
+      );
+      expect(found === block).toBe(expected);
+    },
+  );
+
   test.each([{status: 'done'}, {categoryId: 'other'}] as const)(
     'ignores a block with %j',
     fields => {

@@ -1,7 +1,12 @@
 import maxBy from 'lodash/maxBy';
 
-import type {PlanBlock} from '../../types/records';
-import {createDeviceInstant, MS_PER_MINUTE, parseTime} from '../../utils/dates';
+import type {ActivityEntry, PlanBlock} from '../../types/records';
+import {
+  createDeviceInstant,
+  getLocalDate,
+  MS_PER_MINUTE,
+  parseTime,
+} from '../../utils/dates';
 import {getEndMinute} from './block';
 
 interface LoggedInterval {
@@ -11,10 +16,14 @@ interface LoggedInterval {
   durationMin: number;
 }
 
-/** Returns the planned block of the entry's category that it overlaps most. */
+/**
+ * Returns the planned block of the entry's category that it overlaps most, or
+ * else the nearest one less than `toleranceMinutes` away.
+ */
 export function findOverlappingBlock(
   blocks: readonly PlanBlock[],
   {categoryId, startMinute, durationMin}: LoggedInterval,
+  toleranceMinutes = 0,
 ): PlanBlock | undefined {
   const getOverlapMinutes = (block: PlanBlock): number =>
     Math.min(getEndMinute(block), startMinute + durationMin) -
@@ -23,7 +32,7 @@ export function findOverlappingBlock(
     block =>
       block.status === 'planned' &&
       block.categoryId === categoryId &&
-      getOverlapMinutes(block) > 0,
+      getOverlapMinutes(block) > -toleranceMinutes,
   );
   return maxBy(overlappingBlocks, getOverlapMinutes);
 }
@@ -38,4 +47,18 @@ export function getCompletionStart(
   return blockStart <= now
     ? blockStart
     : new Date(now.getTime() - block.durationMin * MS_PER_MINUTE);
+}
+
+/** True if `edit` moves the entry of a done block to another category or date. */
+export function isLeavingBlock(
+  entry: ActivityEntry,
+  edit: Pick<ActivityEntry, 'categoryId' | 'start' | 'utcOffsetMin'>,
+): boolean {
+  const isSameDate =
+    getLocalDate(entry.start, entry.utcOffsetMin) ===
+    getLocalDate(edit.start, edit.utcOffsetMin);
+  return (
+    entry.source === 'plan' &&
+    !(isSameDate && entry.categoryId === edit.categoryId)
+  );
 }

@@ -12,6 +12,9 @@ import {useUser} from '../account/useUser';
 import {useToday} from '../clock/useToday';
 import {useAppSelector} from '../useStore';
 
+/** People often do a block somewhat earlier or later than planned. */
+const TOLERANCE_MINUTES = 120;
+
 interface ActivityInterval {
   categoryId: string | null;
   start: Date;
@@ -24,7 +27,7 @@ interface MatchingBlock {
   entryId: string;
 }
 
-/** Returns the planned block of today's plan that an entry with these values would overlap. */
+/** Returns the planned block of today's plan that an entry with these values could complete. */
 export function useMatchingBlock({
   categoryId,
   start,
@@ -39,10 +42,14 @@ export function useMatchingBlock({
   const startMinute =
     countDaysBetween(today, getDeviceDate(start)) * MINUTES_PER_DAY +
     getDeviceMinuteOfDay(start);
-  const block = findOverlappingBlock(blocks, {
-    categoryId,
-    startMinute,
-    durationMin,
-  });
+  const block = findOverlappingBlock(
+    blocks,
+    {
+      categoryId,
+      startMinute,
+      durationMin,
+    },
+    TOLERANCE_MINUTES,
+  );
   return block ? {block, entryId: getBlockEntryId(user.id, block.id)} : null;
 }

@@ -151,3 +151,42 @@ describe('an activity that overlaps a planned block of its category', () => {
     expect(getDiary(store).activityEntries).toMatchObject([{source: 'manual'}]);
   });
 });
+
+describe('the entry of a done block', () => {
+  const blockEntry = {...earlierWalk, source: 'plan'} as const;
+
+  async function saveWithCategory(name: string) {
+    const {store} = await renderScreen(LoggingScreen, {
+      records: {
+        categories: [walking, buildCategory({name: 'Housework'})],
+        activityEntries: [blockEntry],
+      },
+    });
+    await pressSheetButton(/From plan/);
+    await selectRadio(name);
+    await pressSheetButton('Save');
+    return store;
+  }
+
+  test('keeps its id while its category and date are unchanged', async () => {
+    const store = await saveWithCategory('Walking');
+    expect(getDiary(store).activityEntries).toMatchObject([
+      {id: blockEntry.id, source: 'plan'},
+    ]);
+  });
+
+  test('becomes a manual entry with a new id when its category changes', async () => {
+    const store = await saveWithCategory('Housework');
+    expect(getDiary(store).activityEntries).toMatchObject([
+      {id: expect.not.stringMatching(blockEntry.id), source: 'manual'},
+    ]);
+  });
+
+  test('is restored by Undo after its category changed', async () => {
+    const store = await saveWithCategory('Housework');
+    await pressButton('Undo');
+    expect(getDiary(store).activityEntries).toMatchObject([
+      {id: blockEntry.id, source: 'plan'},
+    ]);
+  });
+});

@@ -7,6 +7,7 @@ import {FormSheet} from '../../components/sheet/FormSheet';
 import type {SheetControl} from '../../components/sheet/useSheet';
 import type {SheetWrite} from '../../components/sheet/useSheetSubmission';
 import type {EntrySheetParams} from '../../contexts/EntrySheetsContext';
+import {isLeavingBlock} from '../../guidance';
 import {useNow} from '../../hooks/clock/useNow';
 import {useTimeFormatter} from '../../hooks/formatting/useTimeFormatter';
 import {normalizeNote, useEntryFormRules} from '../../hooks/logging/entryForm';
@@ -43,7 +44,7 @@ export function ActivitySheet({
   const rules = useEntryFormRules();
   const showActivitySavedToast = useActivitySavedToast();
   const {saveEntry, deleteEntry} = useEntryWriter('activityEntries', entry);
-  const [entryId] = useState(() => entry?.id ?? createRecordId());
+  const [newEntryId] = useState(createRecordId);
   const [shouldCompleteBlock, setShouldCompleteBlock] = useState(true);
 
   const {form, applyCategoryDefaults} = useActivityForm({date, entry});
@@ -63,20 +64,32 @@ export function ActivitySheet({
 
   const values = form.watch();
   const interval = getActivityInterval(values, useNow());
-  const overlappingEntry = useOverlappingEntry({id: entryId, ...interval});
+  const overlappingEntry = useOverlappingEntry({
+    id: entry?.id ?? newEntryId,
+    ...interval,
+  });
   const matchingBlock = useMatchingBlock({
     categoryId: entry ? null : values.categoryId,
     start: new Date(interval.start),
     durationMin: interval.durationMin,
   });
 
+  /** An entry completes a block by having that block's entry id. */
+  function getIdentity(): Pick<ActivityEntry, 'id' | 'source'> {
+    if (matchingBlock && shouldCompleteBlock) {
+      return {id: matchingBlock.entryId, source: 'plan'};
+    }
+    return entry &&
+      !isLeavingBlock(entry, {...interval, categoryId: values.categoryId})
+      ? {id: entry.id, source: entry.source}
+      : {id: newEntryId, source: 'manual'};
+  }
+
   function saveActivityEntry(): SheetWrite {
-    const completedBlock = shouldCompleteBlock ? matchingBlock : null;
     return saveEntry(
       {
         ...getActivityInterval(values, new Date()),
-        id: completedBlock?.entryId ?? entryId,
-        source: completedBlock ? 'plan' : (entry?.source ?? 'manual'),
+        ...getIdentity(),
         exerciseId: entry?.exerciseId ?? null,
         categoryId: values.categoryId,
         effort: values.effort,

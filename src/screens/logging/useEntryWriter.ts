@@ -26,9 +26,19 @@ export function useEntryWriter<Collection extends EntryCollection>(
   existingEntry: RecordByCollection[Collection] | undefined,
 ): EntryWriter<RecordByCollection[Collection]> {
   const {t} = useTranslation('logging');
-  const {saveRecord, deleteRecord} = useRecordActions();
+  const {saveRecord, saveRecords, deleteRecord} = useRecordActions();
   const showUndoToast = useUndoToast();
   const deleteWithUndo = useDeleteWithUndo(collection);
+
+  /** Also deletes `previous`, in the same write, if `next` has another id. */
+  function replaceEntry(
+    previous: RecordDraft<RecordByCollection[Collection]>,
+    next: RecordDraft<RecordByCollection[Collection]>,
+  ): Promise<void> {
+    const tombstones =
+      previous.id === next.id ? [] : [{...previous, deleted: true}];
+    return saveRecords({[collection]: [next, ...tombstones]});
+  }
 
   if (existingEntry === undefined) {
     const message = t(
@@ -45,10 +55,10 @@ export function useEntryWriter<Collection extends EntryCollection>(
 
   return {
     async saveEntry(draft) {
-      await saveRecord(collection, draft);
+      await replaceEntry(existingEntry, draft);
       return () =>
         showUndoToast(t('entry.updated'), () =>
-          saveRecord(collection, existingEntry),
+          replaceEntry(draft, existingEntry),
         );
     },
     deleteEntry: () => deleteWithUndo(existingEntry, t('entry.deleted')),

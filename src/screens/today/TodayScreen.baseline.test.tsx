@@ -10,7 +10,11 @@ import {
   selectRadio,
   typeText,
 } from '../../../test/interactions';
-import {buildLoggedDays, walking} from '../../../test/plans/planRecords';
+import {
+  buildLoggedDays,
+  buildPlannedDay,
+  walking,
+} from '../../../test/plans/planRecords';
 import {renderScreen} from '../../../test/render';
 import {setTimeZone} from '../../../test/timeZone';
 import {TodayScreen} from './TodayScreen';
@@ -131,4 +135,12 @@ test('unlocks the plan when the seventh day gets its pain entry', async () => {
   expect(
     screen.getByRole('button', {name: /^Adjust Gardening/}),
   ).toBeOnTheScreen();
+});
+
+test('keeps an existing plan when a deleted entry leaves 6 baseline days', async () => {
+  await renderScreen(TodayScreen, {
+    records: {...buildPlannedDay(), ...buildLoggedDays(6)},
+  });
+
+  expect(screen.getByRole('heading', {name: 'Your plan'})).toBeOnTheScreen();
 });

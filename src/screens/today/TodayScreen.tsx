@@ -32,7 +32,7 @@ export function TodayScreen(): ReactElement {
       onRefresh={syncNow}>
       <SyncNotice />
       <PainRiseBanner today={today} />
-      {isComplete && dayPlan ? (
+      {dayPlan ? (
         // The key resets the sheets and the dismissed notes at midnight.
         <PlanSection key={today} dayPlan={dayPlan} />
       ) : (

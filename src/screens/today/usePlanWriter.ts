@@ -38,7 +38,7 @@ export function usePlanWriter(date: string): PlanWriter {
     },
     async reopenBlock(blockId, {name}) {
       const undo = await actions.reopenBlock(blockId);
-      return () => undo && showUndoToast(t('toasts.restored', {name}), undo);
+      return () => undo && showUndoToast(t('toasts.reopened', {name}), undo);
     },
   };
 }

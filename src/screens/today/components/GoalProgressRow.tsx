@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
 import {ProgressRing} from '../../../components/ProgressRing';
+import {useCategory} from '../../../hooks/categories/useCategories';
 import {useAppTheme} from '../../../themes/appTheme';
 import type {Goal} from '../../../types/records';
 import {joinDetails} from '../../../utils/formatting';
@@ -22,8 +23,9 @@ export function GoalProgressRow({
 }: GoalProgressRowProps): ReactElement {
   const {t} = useTranslation('today');
   const {colors} = useAppTheme();
+  const isArchived = useCategory(categoryId)?.archived;
 
-  if (categoryId === null || target === null) {
+  if (categoryId === null || target === null || isArchived) {
     const details = joinDetails([
       categoryId !== null && t('goals.minutesToday', {count: minutes}),
       target !== null && t('goals.target', {count: target}),
@@ -32,7 +34,7 @@ export function GoalProgressRow({
       <ListRow
         leading={<IconTile icon={Target} />}
         title={text}
-        subtitle={details || undefined}
+        subtitle={isArchived ? t('goals.archived') : details || undefined}
       />
     );
   }

@@ -19,19 +19,19 @@ interface NoteProps {
   dayPlan: DayPlan;
 }
 
-/** Shown when most blocks of the draft had already ended at mount. */
+/** Shown when most blocks of the draft had already ended at mount, until none is overdue. */
 export function LateStartNote({dayPlan}: NoteProps): ReactElement | null {
   const {t} = useTranslation('today');
   const nowMinute = getDeviceMinuteOfDay(useNow());
-  const endedBlocks = dayPlan.blocks.filter(
-    block => getEndMinute(block) <= nowMinute,
+  const overdueBlocks = dayPlan.blocks.filter(
+    block => block.status === 'planned' && getEndMinute(block) <= nowMinute,
   );
   const [isVisible, setIsVisible] = useState(
     dayPlan.status === 'draft' &&
-      endedBlocks.length > dayPlan.blocks.length / 2,
+      overdueBlocks.length > dayPlan.blocks.length / 2,
   );
 
-  return isVisible ? (
+  return isVisible && overdueBlocks.length > 0 ? (
     <Notice
       icon={Clock}
       message={t('plan.lateStart')}
