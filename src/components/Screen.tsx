@@ -32,6 +32,8 @@ export function Screen({
       <ScrollView
         className="flex-1"
         contentContainerClassName="grow"
+        // A hardware keyboard can then scroll content that has no control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={
           onRefresh && <RefreshControl {...refreshControlProps} />
