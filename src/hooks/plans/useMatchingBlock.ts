@@ -39,17 +39,13 @@ export function useMatchingBlock({
   if (user === null || categoryId === null) {
     return null;
   }
-  const startMinute =
-    countDaysBetween(today, getDeviceDate(start)) * MINUTES_PER_DAY +
-    getDeviceMinuteOfDay(start);
+  const dayOffset = countDaysBetween(today, getDeviceDate(start));
+  const startMinute = dayOffset * MINUTES_PER_DAY + getDeviceMinuteOfDay(start);
   const block = findOverlappingBlock(
     blocks,
-    {
-      categoryId,
-      startMinute,
-      durationMin,
-    },
-    TOLERANCE_MINUTES,
+    {categoryId, startMinute, durationMin},
+    // An entry of the previous date, such as a night's sleep, must overlap the block.
+    dayOffset === 0 ? TOLERANCE_MINUTES : 0,
   );
   return block ? {block, entryId: getBlockEntryId(user.id, block.id)} : null;
 }

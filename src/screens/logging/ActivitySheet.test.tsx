@@ -5,6 +5,7 @@ import {
   buildCategory,
   buildPlan,
   buildPlanBlock,
+  TEST_NOW,
 } from '../../../test/factories';
 import {
   doubleTapButton,
@@ -25,9 +26,13 @@ const earlierWalk = buildActivityEntry({
   effort: 4,
 });
 
-async function startWalkingEntry(records: Partial<RecordSet> = {}) {
+async function startWalkingEntry(
+  records: Partial<RecordSet> = {},
+  now = TEST_NOW,
+) {
   const rendered = await renderScreen(LoggingScreen, {
     records: {categories: [walking], ...records},
+    now,
   });
   await pressSheetButton('Log activity');
   await selectRadio('Walking');
@@ -151,6 +156,22 @@ describe('an activity that overlaps a planned block of its category', () => {
     expect(getDiary(store).activityEntries).toMatchObject([{source: 'manual'}]);
   });
 });
+
+test.each([
+  ['00:30', 'plan'],
+  ['00:29', 'manual'],
+])(
+  '30 minutes that end at %s, before a 01:00 block, have source %s',
+  async (endTime, source) => {
+    const block = buildPlanBlock({categoryId: walking.id, start: '01:00'});
+    const {store} = await startWalkingEntry(
+      {plans: [buildPlan({blocks: [block]})]},
+      `2026-01-12T${endTime}:00Z`,
+    );
+    await pressSheetButton('Save');
+    expect(getDiary(store).activityEntries).toMatchObject([{source}]);
+  },
+);
 
 describe('the entry of a done block', () => {
   const blockEntry = {...earlierWalk, source: 'plan'} as const;
