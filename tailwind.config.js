@@ -31,6 +31,8 @@ module.exports = {
       body: createFontSize(16, 22),
       // No line height: iOS draws a TextInput's text too low with one.
       input: '1rem',
+      'input-heading': '1.125rem',
+      'input-display': '3.25rem',
       heading: createFontSize(18, 24),
       lead: createFontSize(20, 28),
       headline: createFontSize(22, 28),

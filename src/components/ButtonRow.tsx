@@ -2,7 +2,10 @@ import {Children} from 'react';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
 
-/** Lays buttons out side by side, and stacks them when their labels do not fit. */
+/**
+ * Lays two buttons out at equal widths, and stacks them when a label does not
+ * fit. The minimum width is under 50% so that rounding cannot wrap the row.
+ */
 export function ButtonRow({children}: PropsWithChildren): ReactElement {
   return (
     <View className="-m-[5px] flex-row flex-wrap">
@@ -10,7 +13,9 @@ export function ButtonRow({children}: PropsWithChildren): ReactElement {
         children,
         child =>
           child && (
-            <View className="min-w-[45%] max-w-full grow p-[5px]">{child}</View>
+            <View className="min-w-[49.9%] max-w-full grow p-[5px]">
+              {child}
+            </View>
           ),
       )}
     </View>

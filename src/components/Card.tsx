@@ -30,7 +30,10 @@ export function Card({
       {title !== undefined && (
         <View>
           <View className="z-10 flex-row flex-wrap items-center justify-between gap-2">
-            <AppText variant="heading" role="heading" className="shrink">
+            <AppText
+              variant="heading"
+              role="heading"
+              className="min-w-[50%] flex-1">
               {title}
             </AppText>
             {action && <View className="-mx-2 -my-3 max-w-full">{action}</View>}

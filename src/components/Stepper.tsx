@@ -27,7 +27,7 @@ export function Stepper({
       <AppText variant="label">{label}</AppText>
       <View className="max-w-full flex-row items-center">
         <IconButton icon={Minus} {...decrement} />
-        <View className="min-w-24 shrink items-center px-1">{children}</View>
+        <View className="min-w-[100px] shrink items-center">{children}</View>
         <IconButton icon={Plus} {...increment} />
       </View>
     </View>

@@ -7,7 +7,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import {useContext} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, View} from 'react-native';
+import {Platform, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../components/AppText';
 import {Touchable} from '../components/Touchable';
@@ -25,6 +25,8 @@ const TAB_ICONS = {
 // iOS maps the tab role to no accessibility trait.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const MIN_BOTTOM_MARGIN = 12;
+/** In a narrower window, a quarter of the bar would clip the longest label at large text sizes. */
+const MIN_WIDTH_FOR_EQUAL_TABS = 375;
 
 export function FloatingTabBar({
   state,
@@ -34,6 +36,7 @@ export function FloatingTabBar({
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const hasEqualTabs = useWindowDimensions().width >= MIN_WIDTH_FOR_EQUAL_TABS;
 
   return (
     <View
@@ -68,7 +71,7 @@ export function FloatingTabBar({
                 });
                 navigation.navigate(routeName);
               }}
-              className="min-h-[52px] flex-1 items-center justify-center gap-0.5 rounded-full"
+              className={`min-h-[52px] items-center justify-center gap-0.5 rounded-full ${hasEqualTabs ? 'flex-1' : 'grow'}`}
               style={{
                 backgroundColor: isSelected
                   ? colors.primaryContainer

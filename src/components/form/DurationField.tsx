@@ -63,10 +63,10 @@ export function DurationField({
             label={t('duration.minutes')}
             value={value}
             onChangeText={onChange}
-            className="h-target w-target text-right font-rubik-medium text-heading"
+            className="h-target w-target text-right font-rubik-medium text-input-heading"
             style={{color: errorMessage ? colors.trigger : colors.text}}
           />
-          <AppText variant="heading" isScaleCapped aria-hidden className="pr-2">
+          <AppText variant="heading" isScaleCapped aria-hidden className="pr-4">
             {t('duration.unit')}
           </AppText>
         </View>

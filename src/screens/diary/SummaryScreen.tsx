@@ -9,6 +9,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../components/Card';
+import {ControlCard} from '../../components/ControlCard';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {LoadingState} from '../../components/LoadingState';
@@ -61,10 +62,12 @@ export function SummaryScreen(): ReactElement {
           />
         )
       }>
-      <PeriodControl
-        value={dayCount}
-        onChange={value => navigation.setParams({dayCount: value})}
-      />
+      <ControlCard>
+        <PeriodControl
+          value={dayCount}
+          onChange={value => navigation.setParams({dayCount: value})}
+        />
+      </ControlCard>
       {summary && text ? (
         <SummaryCards text={text} days={summary.days} />
       ) : (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, View} from 'react-native';
 
 import {Card} from '../../components/Card';
+import {ControlCard} from '../../components/ControlCard';
 import {useErrorMessage} from '../../components/form/useErrorMessage';
 import {ScreenFrame, useBottomPadding} from '../../components/ScreenFrame';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -10,7 +11,6 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {showToast} from '../../components/toast/showToast';
 import {useRefreshControlProps} from '../../components/useRefreshControlProps';
 import {useExerciseLibrary} from '../../hooks/exercises/useExerciseLibrary';
-import {useAppTheme} from '../../themes/appTheme';
 import type {ExerciseKind} from '../../types/exercises';
 import {ExerciseRow} from './components/ExerciseRow';
 import {LibraryStatus} from './components/LibraryStatus';
@@ -19,7 +19,6 @@ const KINDS: readonly ExerciseKind[] = ['rehab', 'relaxation', 'mindfulness'];
 
 export function ExercisesScreen(): ReactElement {
   const {t} = useTranslation('exercises');
-  const {colors} = useAppTheme();
   const {exercises, refreshLibrary} = useExerciseLibrary();
   const getErrorMessage = useErrorMessage();
   const [selectedKind, setSelectedKind] = useState<ExerciseKind>('rehab');
@@ -41,9 +40,7 @@ export function ExercisesScreen(): ReactElement {
         ListHeaderComponent={
           <View className="gap-2.5">
             <ScreenHeader title={t('title')} subtitle={t('subtitle')} />
-            <View
-              className="rounded-card p-1"
-              style={{backgroundColor: colors.surface}}>
+            <ControlCard>
               <SegmentedControl
                 label={t('kindLabel')}
                 options={KINDS.map(kind => ({
@@ -53,7 +50,7 @@ export function ExercisesScreen(): ReactElement {
                 value={selectedKind}
                 onChange={setSelectedKind}
               />
-            </View>
+            </ControlCard>
           </View>
         }
         ListFooterComponent={<View style={{paddingBottom}} />}

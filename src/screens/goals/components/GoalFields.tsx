@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {FormTextField} from '../../../components/FormTextField';
 import {TextButton} from '../../../components/TextButton';
+import {useCategory} from '../../../hooks/categories/useCategories';
 import type {GoalFormValues} from '../../../hooks/goals/goalForm';
 import {useGoalFormRules} from '../../../hooks/goals/useGoalFormRules';
 import {CategoryPicker} from '../../logging/components/CategoryPicker';
@@ -22,6 +23,7 @@ export function GoalFields({
     name: 'categoryId',
     rules: {deps: 'minutes'},
   });
+  const isArchived = useCategory(categoryField.value)?.archived;
 
   function clearCategory(): void {
     setValue('minutes', '');
@@ -61,7 +63,7 @@ export function GoalFields({
         name="minutes"
         rules={rules.minutes}
         label={t('form.minutes')}
-        hint={t('form.minutesHint')}
+        hint={t(isArchived ? 'form.minutesArchivedHint' : 'form.minutesHint')}
         icon={Clock}
         inputMode="numeric"
         enterKeyHint="done"

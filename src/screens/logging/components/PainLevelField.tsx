@@ -48,17 +48,18 @@ export function PainLevelField({
           disabled={level === MIN_PAIN_LEVEL}
           onPress={() => setLevel(level === null ? MIN_PAIN_LEVEL : level - 1)}
         />
-        <NumberInput
-          label={t('pain.level')}
-          value={value}
-          onChangeText={onChange}
-          placeholder="?"
-          className="h-[104px] w-[104px] rounded-full text-center font-rubik-semibold text-display"
-          style={{
-            color: colors[foreground],
-            backgroundColor: colors[background],
-          }}
-        />
+        <View
+          className="h-[104px] w-[104px] rounded-full"
+          style={{backgroundColor: colors[background]}}>
+          <NumberInput
+            label={t('pain.level')}
+            value={value}
+            onChangeText={onChange}
+            placeholder="?"
+            className="h-full w-full text-center font-rubik-semibold text-input-display"
+            style={{color: colors[foreground]}}
+          />
+        </View>
         <IconButton
           label={t('pain.increase')}
           icon={Plus}

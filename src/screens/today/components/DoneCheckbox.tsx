@@ -25,7 +25,7 @@ export function DoneCheckbox({
       aria-checked={isDone}
       disabled={isDone}
       onPress={onPress}
-      className="-mr-2 h-target w-target items-center justify-center rounded-full">
+      className="-mx-2 h-target w-target items-center justify-center rounded-full">
       <View
         className="h-8 w-8 items-center justify-center rounded-full border-2"
         style={{

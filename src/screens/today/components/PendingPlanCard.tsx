@@ -22,7 +22,7 @@ export function PendingPlanCard({
         <EmptyState
           illustration="error"
           title={t('plan.errorTitle')}
-          message={t('common:errors.saveFailed')}>
+          message={t('plan.errorMessage')}>
           <Button
             variant="tonal"
             label={t('common:actions.retry')}

@@ -58,7 +58,7 @@ export function StartTimeField({
           label={t('edit.chooseStart', {time})}
           aria-expanded={isPickerOpen}
           onPress={() => setIsPickerOpen(!isPickerOpen)}
-          className="min-h-target min-w-24 items-center justify-center rounded-tile">
+          className="min-h-target min-w-24 items-center justify-center rounded-tile px-1">
           <AppText variant="heading" isScaleCapped>
             {time}
           </AppText>
