@@ -8,15 +8,18 @@ const STANDARD_DISPLAY = {
   fitsContent: false,
 } as const;
 
+const SMALL_DISPLAY = {
+  ...STANDARD_DISPLAY,
+  viewport: {width: 320, height: 568},
+  insets: {top: 20, bottom: 0},
+} as const;
+
 const VARIANTS = {
   light: STANDARD_DISPLAY,
   dark: {...STANDARD_DISPLAY, colorScheme: 'dark'},
-  small: {
-    ...STANDARD_DISPLAY,
-    viewport: {width: 320, height: 568},
-    insets: {top: 20, bottom: 0},
-  },
+  small: SMALL_DISPLAY,
   largeText: {...STANDARD_DISPLAY, hasLargeText: true, fitsContent: true},
+  smallLargeText: {...SMALL_DISPLAY, hasLargeText: true, fitsContent: true},
   full: {...STANDARD_DISPLAY, fitsContent: true},
 } as const;
 
@@ -41,12 +44,13 @@ export async function setLargeText(
   );
 }
 
-/** Returns the greatest height that a scroll view has outside its bounds. */
+/** Returns the greatest height that a visible scroll view has outside its bounds. */
 function measureOverflowHeight(page: Page): Promise<number> {
   return page.evaluate(() =>
     Math.max(
       0,
       ...[...document.querySelectorAll('div')]
+        .filter(element => element.closest('[aria-hidden="true"]') === null)
         .filter(element => getComputedStyle(element).overflowY === 'auto')
         .map(element => element.scrollHeight - element.clientHeight),
     ),

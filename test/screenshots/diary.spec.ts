@@ -1,6 +1,7 @@
 import {expect, test} from '../browser/captureFixtures';
 import {goOffline} from '../browser/device';
 import {tapButton} from '../browser/interactions';
+import {blockStorageReads} from '../browser/storageFaults';
 import {buildTriggerDiary} from '../diary/buildTriggerDiary';
 import {openDiary} from '../browser/diaryActions';
 import {buildPainAt} from '../diary/entries';
@@ -16,7 +17,12 @@ test.describe('twelve weeks', () => {
   });
 
   test('chart', async ({page, captureState}) => {
-    await captureState('30-days', ['small', 'largeText', 'full']);
+    await captureState('30-days', [
+      'small',
+      'largeText',
+      'smallLargeText',
+      'full',
+    ]);
     await page.getByRole('radio', {name: '7 days'}).tap();
     await captureState('7-days', ['small']);
     await page.getByRole('radio', {name: '84 days'}).tap();
@@ -26,7 +32,10 @@ test.describe('twelve weeks', () => {
 
   test('days', async ({page, captureState}) => {
     await tapButton(page, /show entries$/);
-    await captureState('past-day');
+    await expect(page.getByTestId('selected-day')).toBeInViewport();
+    await captureState('past-day', ['small']);
+    await tapButton(page, /choose another date$/);
+    await captureState('date-picker');
     const addButton = page.getByRole('button', {
       name: /to Saturday 10 January$/,
     });
@@ -60,8 +69,29 @@ test.describe('twelve weeks', () => {
 
   test('summary', async ({page, captureState}) => {
     await tapButton(page, 'Prepare summary');
-    await captureState('summary', ['small', 'largeText', 'full']);
+    await captureState('summary', [
+      'small',
+      'largeText',
+      'smallLargeText',
+      'full',
+    ]);
   });
+});
+
+test('loading', async ({page, launchSignedIn, captureState}) => {
+  // The launch reads the first and the recent months, but not November.
+  await blockStorageReads(page, 'painEntries/2025-11');
+  await launchSignedIn({demoDiary: 'twelveWeeks'});
+  await openDiary(page);
+  const spinner = page.getByRole('progressbar', {name: 'Opening your diary…'});
+
+  await page.getByRole('radio', {name: '84 days'}).tap();
+  await expect(spinner).toBeVisible();
+  await captureState('loading');
+
+  await tapButton(page, 'Prepare summary');
+  await expect(spinner).toBeVisible();
+  await captureState('summary-loading');
 });
 
 test('empty', async ({page, launchSignedIn, captureState}) => {

@@ -11,7 +11,7 @@ test('library', async ({page, launchSignedIn, captureState}) => {
   await launchSignedIn();
   await openLibrary(page);
   await expect(getExerciseRow(page, 'Knee rolls')).toBeVisible();
-  await captureState('rehab', ['small', 'largeText']);
+  await captureState('rehab', ['small', 'largeText', 'smallLargeText']);
 
   await openLibrary(page, 'Mindfulness');
   await captureState('mindfulness');

@@ -58,3 +58,19 @@ test('five goals', async ({page, launchSignedIn, captureState}) => {
   await tapButton(page, 'Delete');
   await captureState('deleted');
 });
+
+test('archived category', async ({page, launchSignedIn, captureState}) => {
+  const walking = buildCategory({archived: true});
+  const goal = buildGoal({categoryId: walking.id, targetMinutesPerDay: 30});
+  await launchSignedIn({records: {categories: [walking], goals: [goal]}});
+  await page
+    .getByText(/^Paused while/)
+    .evaluate(text => text.scrollIntoView({block: 'center'}));
+  await captureState('archivedOnToday');
+
+  await openSettings(page, 'Goals');
+  await captureState('archivedInList');
+
+  await tapButton(page, /^Walk to the park/);
+  await captureState('archivedInSheet');
+});

@@ -19,7 +19,8 @@ test('reminders', async ({page, captureState}) => {
   await addReminder(page, '13:30');
   await page.getByRole('switch', {name: 'Reminder at 13:30'}).tap();
   await expect(page.getByText('Reminder set for')).toBeHidden();
-  await captureState('settings', ['small', 'largeText']);
+  await page.getByRole('heading', {name: 'Settings'}).scrollIntoViewIfNeeded();
+  await captureState('settings', ['small', 'largeText', 'smallLargeText']);
 
   await tapButton(page, 'Change the 13:30 reminder');
   await captureState('reminderSheet', ['small', 'largeText']);
@@ -27,6 +28,15 @@ test('reminders', async ({page, captureState}) => {
   await page.getByRole('radio', {name: 'Morning'}).tap();
   await tapButton(page, 'Save');
   await captureState('reminderDuplicate');
+});
+
+test('reminder limit', async ({page, captureState}) => {
+  await addReminder(page, '09:00');
+  await tapButton(page, 'Allow');
+  await addReminder(page, '13:30');
+  await addReminder(page, '20:00');
+  await expect(page.getByText(/up to 3 reminders/)).toBeVisible();
+  await captureState('reminderLimit');
 });
 
 test('refused notification permission', async ({page, captureState}) => {
@@ -53,6 +63,21 @@ test('password', async ({page, captureState}) => {
   await page.getByLabel('New password').fill('short');
   await tapButton(page, 'Save password');
   await captureState('passwordInvalidOffline');
+});
+
+test('password request', async ({page, captureState}) => {
+  await openSettings(page, 'Password');
+  await page.getByLabel('New password').fill('a long enough phrase');
+  await page.route('**/password', route => route.fulfill({status: 500}), {
+    times: 1,
+  });
+  await tapButton(page, 'Save password');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState('passwordServerError');
+
+  await tapButton(page, 'Save password');
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureState('passwordSaved');
 });
 
 test('sync status', async ({page, captureState}) => {

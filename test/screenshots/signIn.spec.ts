@@ -11,7 +11,7 @@ test.beforeEach(({page}) => page.goto('/'));
 
 test('welcome', async ({page, email, captureState}) => {
   await expectHeading(page, 'Evenday');
-  await captureState('welcome', ['small', 'largeText']);
+  await captureState('welcome', ['small', 'largeText', 'smallLargeText']);
 
   await submitEmail(page, 'sam@example');
   await captureState('welcomeInvalid');

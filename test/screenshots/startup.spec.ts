@@ -1,7 +1,16 @@
-import {test} from '../browser/captureFixtures';
-import {goOffline} from '../browser/device';
+import {METADATA_KEY} from '../../src/store/persistence/storageKeys';
+import {expect, test} from '../browser/captureFixtures';
+import {goOffline, goOnline} from '../browser/device';
 import {expectHeading, tapButton} from '../browser/interactions';
 import {enterCode, submitEmail} from '../browser/onboardingActions';
+import {blockStorageReads} from '../browser/storageFaults';
+
+test('launch', async ({page, launchSignedIn, captureState}) => {
+  await blockStorageReads(page, METADATA_KEY);
+  await launchSignedIn();
+  await expect(page.getByText('Opening your diary')).toBeVisible();
+  await captureState('launch');
+});
 
 test('load error', async ({page, launchSignedIn, captureState}) => {
   await launchSignedIn({demoDiary: 'day3'});
@@ -40,4 +49,10 @@ test('first download', async ({
   await goOffline(page);
   await expectHeading(page, 'Connect to fetch your diary');
   await captureState('firstDownloadOffline');
+
+  await page.route('**/sync?*', route => route.fulfill({status: 500}));
+  await goOnline(page);
+  await page.reload();
+  await expectHeading(page, 'We couldn’t fetch your diary');
+  await captureState('firstDownloadError');
 });

@@ -4,6 +4,8 @@ import {getPlanId} from '../../src/utils/recordIds';
 import {expect, test} from '../browser/captureFixtures';
 import {goOffline} from '../browser/device';
 import {expectHeading, tapButton} from '../browser/interactions';
+import {logPain} from '../browser/loggingActions';
+import {rejectStorageWrites} from '../browser/storageFaults';
 import {
   buildActivityEntry,
   buildGoal,
@@ -18,7 +20,6 @@ import {
   walking,
   walkingBlock,
 } from '../plans/planRecords';
-import {logPain} from '../browser/loggingActions';
 
 test.use({now: `${TEST_DATE}T09:41:00Z`});
 
@@ -57,7 +58,7 @@ test('day 3', async ({page, launchSignedIn, captureState}) => {
     },
   });
   await expectHeading(page, 'Day 3 of 7');
-  await captureState('day3', ['small', 'largeText']);
+  await captureState('day3', ['small', 'largeText', 'smallLargeText']);
 });
 
 test('unlock', async ({page, launchSignedIn, captureState}) => {
@@ -69,7 +70,7 @@ test('unlock', async ({page, launchSignedIn, captureState}) => {
 test('plan', async ({page, launchSignedIn, captureState}) => {
   await launchSignedIn({demoDiary: 'twelveWeeks'});
   await expectHeading(page, 'Your plan');
-  await captureState('plan', ['small', 'largeText', 'full']);
+  await captureState('plan', ['small', 'largeText', 'smallLargeText', 'full']);
 
   await page.getByRole('checkbox').first().tap();
   await expect(page.getByRole('button', {name: 'Undo'})).toBeVisible();
@@ -83,6 +84,27 @@ test('plan', async ({page, launchSignedIn, captureState}) => {
   await captureState('explanation', ['small']);
 });
 
+test('failed plan save', async ({page, launchSignedIn, captureState}) => {
+  await rejectStorageWrites(page, 'plans/');
+  await launchSignedIn({records: buildLoggedDays(7)});
+  await expectHeading(page, 'Today’s plan is not ready');
+  await captureState('planSaveFailed');
+});
+
+test('activity that matches a block', async ({
+  page,
+  launchSignedIn,
+  captureState,
+}) => {
+  await launchSignedIn({demoDiary: 'twelveWeeks'});
+  await tapButton(page, 'Log activity');
+  await page.getByRole('radio', {name: 'Walking'}).tap();
+  await expect(
+    page.getByRole('checkbox', {name: /^Tick off the/}),
+  ).toBeChecked();
+  await captureState('matchingBlock', ['small']);
+});
+
 test('block sheet', async ({page, launchSignedIn, captureState}) => {
   await launchSignedIn({demoDiary: 'twelveWeeks'});
   await tapButton(page, /^Adjust Gardening/);
@@ -90,7 +112,11 @@ test('block sheet', async ({page, launchSignedIn, captureState}) => {
 
   await page.getByRole('textbox', {name: 'Minutes'}).fill('75');
   await page.getByRole('textbox', {name: 'Minutes'}).blur();
-  await captureState('blockSheetLonger', ['small', 'largeText']);
+  await captureState('blockSheetLonger', [
+    'small',
+    'largeText',
+    'smallLargeText',
+  ]);
 
   await page.getByRole('textbox', {name: 'Minutes'}).fill('720');
   await captureState('blockSheetInvalid');
@@ -98,6 +124,9 @@ test('block sheet', async ({page, launchSignedIn, captureState}) => {
   await tapButton(page, 'Skip');
   await expect(page.getByText(/lighter than your usual day/)).toBeVisible();
   await captureState('belowFloor');
+
+  await tapButton(page, /^Adjust Gardening/);
+  await captureState('skippedSheet');
 });
 
 test('add sheet', async ({page, launchSignedIn, captureState}) => {
