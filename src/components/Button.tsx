@@ -52,7 +52,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
-      className={`min-h-button max-w-full flex-row items-center justify-center gap-2 rounded-card px-3 py-2 ${className}`}
+      className={`min-h-button max-w-full flex-row items-center justify-center gap-1.5 rounded-card px-3 py-2 ${className}`}
       style={{backgroundColor: colors[background]}}>
       {isBusy && (
         <View aria-hidden>

@@ -30,7 +30,7 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className="min-w-[108px] flex-1 pl-3 pr-1">
+      <View className="min-w-[104px] flex-1 pl-3 pr-1">
         <AppText
           variant={onBack ? 'headline' : 'title'}
           role="heading"
