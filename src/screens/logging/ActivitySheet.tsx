@@ -118,6 +118,15 @@ export function ActivitySheet({
         }
         errorMessage={errors.categoryId?.message}
       />
+      {matchingBlock && (
+        <CheckboxRow
+          label={t('activity.completeBlock', {
+            time: formatTime(parseTime(matchingBlock.block.start)),
+          })}
+          isChecked={shouldCompleteBlock}
+          onChange={setShouldCompleteBlock}
+        />
+      )}
       <ActivityAmountFields form={form} />
       <EntryTimeField
         kind="activity"
@@ -128,15 +137,6 @@ export function ActivitySheet({
       />
       {overlappingEntry && sheet.isOpen && !isSubmitting && (
         <OverlapNotice entry={overlappingEntry} />
-      )}
-      {matchingBlock && (
-        <CheckboxRow
-          label={t('activity.completeBlock', {
-            time: formatTime(parseTime(matchingBlock.block.start)),
-          })}
-          isChecked={shouldCompleteBlock}
-          onChange={setShouldCompleteBlock}
-        />
       )}
       <NoteField control={control} name="note" />
     </FormSheet>
