@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -6,7 +5,7 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {getMissingEntries, type MissingEntries} from '../../../guidance';
 import {useDayEntries} from '../../../hooks/entries/useDayEntries';
-import {useGuidanceDiary} from '../../../hooks/entries/useGuidanceDiary';
+import {useDiaryRange} from '../../../hooks/entries/useDiaryRange';
 import {EntryList} from '../../logging/components/EntryList';
 
 interface EntriesCardProps {
@@ -30,11 +29,8 @@ export function EntriesCard({
 }: EntriesCardProps): ReactElement {
   const {t} = useTranslation('today');
   const {activityEntries, painEntries} = useDayEntries(today);
-  const diary = useGuidanceDiary();
-  const missing = useMemo(
-    () => getMissingEntries(diary, today),
-    [diary, today],
-  );
+  const {diary} = useDiaryRange(today, today);
+  const missing = getMissingEntries(diary, today);
 
   if (missing.needsActivity && missing.needsPain) {
     return isBaselineComplete ? (
