@@ -2,7 +2,8 @@ import groupBy from 'lodash/groupBy';
 import union from 'lodash/union';
 
 import type {ActivityEntry, Diary, PainEntry} from '../types/records';
-import {getLocalDate, listDates} from '../utils/dates';
+import {listDates} from '../utils/dates';
+import {getEntryDate} from '../utils/entryTime';
 import {omitTombstones, sumActiveMinutes} from './records';
 import {getMean} from './statistics';
 
@@ -27,10 +28,11 @@ export function isLoggedDay({meanPain, activeMinutes}: DaySummary): boolean {
 export function listLoggedDays(diary: Diary): DiaryDay[] {
   const activityEntriesByDate = groupBy(
     omitTombstones(diary.activityEntries),
-    entry => getLocalDate(entry.start, entry.utcOffsetMin),
+    getEntryDate,
   );
-  const painEntriesByDate = groupBy(omitTombstones(diary.painEntries), entry =>
-    getLocalDate(entry.at, entry.utcOffsetMin),
+  const painEntriesByDate = groupBy(
+    omitTombstones(diary.painEntries),
+    getEntryDate,
   );
   const dates = union(
     Object.keys(activityEntriesByDate),

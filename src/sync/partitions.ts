@@ -3,8 +3,8 @@ import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 
-import type {ActivityEntry, PainEntry, SyncedRecord} from '../types/records';
-import {getLocalDate} from '../utils/dates';
+import type {SyncedRecord} from '../types/records';
+import {getEntryDate} from '../utils/entryTime';
 import type {Partitions} from './replica';
 
 /** The only partition of goals, categories and reminders. */
@@ -13,14 +13,6 @@ export const UNDATED_PARTITION = 'all';
 /** Converts `YYYY-MM-DD` to `YYYY-MM`. */
 export function getMonth(date: string): string {
   return date.slice(0, 'YYYY-MM'.length);
-}
-
-export function getEntryTimestamp(entry: ActivityEntry | PainEntry): string {
-  return 'at' in entry ? entry.at : entry.start;
-}
-
-export function getEntryDate(entry: ActivityEntry | PainEntry): string {
-  return getLocalDate(getEntryTimestamp(entry), entry.utcOffsetMin);
 }
 
 /** Entries and plans are partitioned by the month of their local date. */

@@ -1,13 +1,26 @@
-import type {ActivityEntry} from '../types/records';
+import type {ActivityEntry, PainEntry} from '../types/records';
 import {
   createDeviceInstant,
   getDeviceUtcOffsetMin,
+  getLocalDate,
   MS_PER_MINUTE,
 } from './dates';
 
 export interface EntryTime {
   timestamp: string;
   utcOffsetMin: number;
+}
+
+type TimedEntry =
+  | Pick<ActivityEntry, 'start' | 'utcOffsetMin'>
+  | Pick<PainEntry, 'at' | 'utcOffsetMin'>;
+
+export function getEntryTimestamp(entry: TimedEntry): string {
+  return 'at' in entry ? entry.at : entry.start;
+}
+
+export function getEntryDate(entry: TimedEntry): string {
+  return getLocalDate(getEntryTimestamp(entry), entry.utcOffsetMin);
 }
 
 export function createEntryTime(instant: Date): EntryTime {

@@ -1,12 +1,8 @@
 import maxBy from 'lodash/maxBy';
 
 import type {ActivityEntry, PlanBlock} from '../../types/records';
-import {
-  createDeviceInstant,
-  getLocalDate,
-  MS_PER_MINUTE,
-  parseTime,
-} from '../../utils/dates';
+import {createDeviceInstant, MS_PER_MINUTE, parseTime} from '../../utils/dates';
+import {getEntryDate} from '../../utils/entryTime';
 import {getEndMinute} from './block';
 
 interface LoggedInterval {
@@ -54,9 +50,7 @@ export function isLeavingBlock(
   entry: ActivityEntry,
   edit: Pick<ActivityEntry, 'categoryId' | 'start' | 'utcOffsetMin'>,
 ): boolean {
-  const isSameDate =
-    getLocalDate(entry.start, entry.utcOffsetMin) ===
-    getLocalDate(edit.start, edit.utcOffsetMin);
+  const isSameDate = getEntryDate(entry) === getEntryDate(edit);
   return (
     entry.source === 'plan' &&
     !(isSameDate && entry.categoryId === edit.categoryId)

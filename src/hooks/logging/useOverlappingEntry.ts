@@ -1,12 +1,12 @@
 import type {ActivityEntry} from '../../types/records';
-import {addDays, getLocalDate} from '../../utils/dates';
-import {areIntervalsOverlapping} from '../../utils/entryTime';
+import {addDays} from '../../utils/dates';
+import {areIntervalsOverlapping, getEntryDate} from '../../utils/entryTime';
 import {useDiaryRange} from '../entries/useDiaryRange';
 
 export function useOverlappingEntry(
   draft: Pick<ActivityEntry, 'id' | 'start' | 'utcOffsetMin' | 'durationMin'>,
 ): ActivityEntry | undefined {
-  const date = getLocalDate(draft.start, draft.utcOffsetMin);
+  const date = getEntryDate(draft);
   const {diary} = useDiaryRange(addDays(date, -1), addDays(date, 1));
   return diary.activityEntries.find(
     entry => entry.id !== draft.id && areIntervalsOverlapping(entry, draft),

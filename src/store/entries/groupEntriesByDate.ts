@@ -1,9 +1,9 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 
-import {getEntryDate} from '../../sync/partitions';
 import type {Partition} from '../../sync/replica';
 import type {ActivityEntry, PainEntry} from '../../types/records';
+import {getEntryDate} from '../../utils/entryTime';
 import {listLiveRecords} from '../records/selectors';
 
 /** Memoised per partition, so a save regroups one month. */

@@ -2,7 +2,7 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
-import {getEntryTimestamp, getMonth} from '../../sync/partitions';
+import {getMonth} from '../../sync/partitions';
 import type {Partition, Partitions} from '../../sync/replica';
 import type {
   ActivityEntry,
@@ -10,6 +10,7 @@ import type {
   PainEntry,
   RecordByCollection,
 } from '../../types/records';
+import {getEntryTimestamp} from '../../utils/entryTime';
 import {
   listLiveRecords,
   selectActivityPartitions,

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import type {Diary} from '../../../types/records';
+import {getEntryTimestamp} from '../../../utils/entryTime';
 import {ActivityEntryRow} from './ActivityEntryRow';
 import {PainEntryRow} from './PainEntryRow';
 
@@ -11,8 +12,9 @@ export function EntryList({
   activityEntries,
   painEntries,
 }: Pick<Diary, 'activityEntries' | 'painEntries'>): ReactElement {
-  const entries = sortBy([...activityEntries, ...painEntries], entry =>
-    'at' in entry ? entry.at : entry.start,
+  const entries = sortBy(
+    [...activityEntries, ...painEntries],
+    getEntryTimestamp,
   );
   return (
     <View>
